@@ -1,0 +1,42 @@
+/** Credentials, mailed codes and the signed-in user. */
+import { z } from 'zod';
+
+export const PASSWORD_MIN_LENGTH = 8;
+export const PASSWORD_MAX_LENGTH = 128;
+const EMAIL_MESSAGE = 'Enter an e-mail address, such as you@company.com.';
+
+export const emailSchema = z
+  .string({ error: EMAIL_MESSAGE })
+  .trim()
+  .toLowerCase()
+  .max(254, { error: 'Use at most 254 characters.', abort: true })
+  .check(z.email(EMAIL_MESSAGE));
+
+const passwordSchema = z
+  .string({ error: 'Enter a password.' })
+  .max(PASSWORD_MAX_LENGTH, `Use at most ${PASSWORD_MAX_LENGTH} characters.`);
+const newPasswordSchema = passwordSchema.min(
+  PASSWORD_MIN_LENGTH,
+  `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
+);
+
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema.min(1, 'Enter your password.'),
+});
+export type Credentials = z.infer<typeof signInSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  emailVerified: z.boolean(),
+  fullName: z.string(),
+  phone: z.string(),
+  company: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionGrantSchema = z.object({ token: z.string(), user: userSchema });
+export type SessionGrant = z.infer<typeof sessionGrantSchema>;

@@ -1,0 +1,53 @@
+/** The API as the app sees it. Every method rejects with an `ApiError` or a `ConnectionError`. */
+import type { Credentials, SessionGrant } from './account';
+import type { InboxPage } from './notification';
+import type { Page } from './page';
+import type { Amendment, Submission } from './prearrival';
+import type { Profile, ProfileUpdate } from './profile';
+import type { Favorite, StationDetail } from './station';
+import type { Trip } from './trip';
+
+export interface NetworkSnapshot {
+  etag: string | null;
+  stations: StationDetail[];
+}
+
+/** `upcoming` is ordered by ascending ETA, `past` by descending ETA. */
+export type TripScope = 'upcoming' | 'past';
+
+export interface AccountApi {
+  signUp(credentials: Credentials): Promise<SessionGrant>;
+  signIn(credentials: Credentials): Promise<SessionGrant>;
+  signOut(): Promise<void>;
+  fetchProfile(): Promise<Profile>;
+  saveProfile(update: ProfileUpdate): Promise<Profile>;
+}
+
+export interface StationApi {
+  /** Resolves to `null` when the network still has the given `etag`. */
+  fetchNetwork(etag: string | null): Promise<NetworkSnapshot | null>;
+  listFavorites(): Promise<Favorite[]>;
+  addFavorite(stationId: string): Promise<void>;
+  removeFavorite(stationId: string): Promise<void>;
+}
+
+export interface TripApi {
+  submitTrip(submission: Submission): Promise<Trip>;
+  listTrips(query: { scope: TripScope; cursor?: string }): Promise<Page<Trip>>;
+  fetchTrip(tripId: string): Promise<Trip>;
+  amendTrip(tripId: string, amendment: Amendment): Promise<Trip>;
+  cancelTrip(tripId: string): Promise<Trip>;
+}
+
+export interface InboxApi {
+  listNotifications(cursor?: string): Promise<InboxPage>;
+  markNotificationsRead(ids?: string[]): Promise<void>;
+}
+
+export type PlanesideApi = AccountApi & StationApi & TripApi & InboxApi;
+
+/**
+ * Every API response carries this header, with the server's clock in epoch milliseconds. A response
+ * without it came from a proxy or a captive portal.
+ */
+export const SERVER_TIME_HEADER = 'x-planeside-time';

@@ -1,0 +1,81 @@
+/** The profile that fills in pre-arrival forms: contact details, aircraft and loyalty programs. */
+import { z } from 'zod';
+import { userSchema } from './account';
+import {
+  allowBlank,
+  createCodeSchema,
+  createLineSchema,
+  createRequiredLineSchema,
+  createTextSchema,
+  externalIdSchema,
+} from './text';
+
+export const tailNumberSchema = createCodeSchema(
+  /^[A-Z0-9-]{2,10}$/,
+  'Use 2 to 10 letters, digits or hyphens, such as N123AB.',
+);
+export const aircraftTypeSchema = createCodeSchema(
+  /^[A-Z0-9]{2,4}$/,
+  'Use the ICAO type code, such as GLF6.',
+);
+
+const PHONE_PATTERN = /^[+(]{0,2}(\d[\s().\-–/]*){5,20}((ext\.?|x|#|,)\s*\d{1,8})?$/i;
+
+export const personNameSchema = createLineSchema(100);
+export const companySchema = allowBlank(createLineSchema(100));
+/** A number for a person to read and dial, kept as typed. May be empty. */
+export const phoneSchema = createLineSchema(40).refine(
+  (text) => text === '' || PHONE_PATTERN.test(text),
+  'Enter a phone number, such as +1 201 555 0142.',
+);
+export const MEMBER_NUMBER_MAX_LENGTH = 40;
+
+export const aircraftInputSchema = z.object({
+  id: externalIdSchema.optional(),
+  tailNumber: tailNumberSchema,
+  type: aircraftTypeSchema,
+  isDefault: z.boolean().default(false),
+});
+
+export const loyaltyProgramInputSchema = z.object({
+  id: externalIdSchema.optional(),
+  kind: z.enum(['hotel', 'car'], 'Choose hotel or car.'),
+  programName: createRequiredLineSchema(60, 'Enter the name of the program.'),
+  memberNumber: createRequiredLineSchema(MEMBER_NUMBER_MAX_LENGTH, 'Enter your member number.'),
+  preference: allowBlank(createLineSchema(200)).default(null),
+});
+
+const aircraftListSchema = z
+  .array(aircraftInputSchema)
+  .max(100, 'Keep at most 100 aircraft.')
+  .refine((list) => list.filter((aircraft) => aircraft.isDefault).length <= 1, 'Choose one default aircraft.')
+  .refine(
+    (list) => new Set(list.map((aircraft) => aircraft.tailNumber)).size === list.length,
+    'This tail number is already in your profile.',
+  );
+
+/** The body of `PUT /profile`. A field that is left out keeps its value. */
+export const profileUpdateSchema = z.object({
+  version: z.int32('Give the version of the profile that you edited.'),
+  fullName: personNameSchema.optional(),
+  phone: phoneSchema.optional(),
+  company: companySchema.optional(),
+  preferenceNotes: allowBlank(createTextSchema(1000)).optional(),
+  aircraft: aircraftListSchema.optional(),
+  loyaltyPrograms: z.array(loyaltyProgramInputSchema).max(40, 'Keep at most 40 programs.').optional(),
+});
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
+
+const aircraftSchema = aircraftInputSchema.extend({ id: z.string() });
+export type Aircraft = z.infer<typeof aircraftSchema>;
+
+const loyaltyProgramSchema = loyaltyProgramInputSchema.extend({ id: z.string() });
+export type LoyaltyProgram = z.infer<typeof loyaltyProgramSchema>;
+
+export const profileSchema = userSchema.extend({
+  preferenceNotes: z.string().nullable(),
+  aircraft: z.array(aircraftSchema),
+  loyaltyPrograms: z.array(loyaltyProgramSchema),
+  version: z.number(),
+});
+export type Profile = z.infer<typeof profileSchema>;
