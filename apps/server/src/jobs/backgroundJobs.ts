@@ -1,0 +1,28 @@
+/** Starts the work that an instance does between requests. */
+import { HOUR_MS } from '@planeside/domain/time';
+import { lte } from 'drizzle-orm';
+import { startLoop, type Stoppable } from '../core/loop';
+import { sessions } from '../models/accounts';
+import type { ServerContext } from '../services/context';
+import { createMailer } from '../services/mail/mailer';
+import { endSessions } from '../services/sessions';
+import { sendTripMail } from './sendTripMail';
+
+async function deleteExpiredRows({ database, getNow }: ServerContext): Promise<void> {
+  await endSessions(database, lte(sessions.expiresAt, getNow()));
+}
+
+export function startBackgroundJobs(context: ServerContext): Stoppable {
+  const { database, jobs, logger, settings } = context;
+  const mailer = createMailer(settings);
+  const workers = [
+    jobs.startWorker('trip-mail', ({ tripId }) => sendTripMail(database, mailer, tripId)),
+    startLoop('clean-up', HOUR_MS, logger, () => deleteExpiredRows(context)),
+  ];
+  return {
+    async stop() {
+      await Promise.all(workers.map((worker) => worker.stop()));
+      mailer.close();
+    },
+  };
+}

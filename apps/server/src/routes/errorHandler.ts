@@ -1,0 +1,45 @@
+/** Turns every failure into a `{ code, message, fields? }` response. */
+import { ApiError } from '@planeside/domain/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
+
+export const BODY_LIMIT_BYTES = 64 * 1024;
+
+// SQLSTATE classes: connection exception, rollback (deadlock), insufficient resources, operator intervention.
+const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
+// node-postgres reports a lost connection or a pool timeout as a plain Error without a code.
+const CONNECTION_FAILURE_MESSAGE =
+  /^(Connection terminated|Client .*not queryable|timeout exceeded when trying to connect)/;
+
+function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE.test(error.code ?? '');
+  if (error instanceof AggregateError) return error.errors.some(isDatabaseUnavailable);
+  if (!(error instanceof Error)) return false;
+  return (
+    'syscall' in error || CONNECTION_FAILURE_MESSAGE.test(error.message) || isDatabaseUnavailable(error.cause)
+  );
+}
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    return new ApiError('payload_too_large', `The request body is over ${BODY_LIMIT_BYTES / 1024} KiB.`);
+  }
+  if (statusCode === 415) return new ApiError('unsupported_media_type', 'Send the body as application/json.');
+  if (statusCode < 500) return new ApiError('bad_request', 'The URL or the JSON body is malformed.');
+  if (isDatabaseUnavailable(error))
+    return new ApiError('unavailable', 'Planeside is busy. Try again shortly.');
+  return new ApiError('internal_error', 'Something went wrong on our side. Try again shortly.');
+}
+
+export function handleError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const apiError = toApiError(error);
+  if (apiError.status >= 500) request.log.error({ err: error }, 'request failed');
+  if (apiError.retryAfterSeconds !== undefined) reply.header('retry-after', apiError.retryAfterSeconds);
+  reply.code(apiError.status).send(apiError.toBody());
+}

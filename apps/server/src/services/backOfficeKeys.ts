@@ -1,0 +1,51 @@
+/** Creating, finding and revoking back-office keys. */
+import { eq, inArray } from 'drizzle-orm';
+import type { Database } from '../core/database';
+import { OperatorError } from '../core/operatorError';
+import { generateSecret, hashSecret } from '../core/secrets';
+import { backOfficeKeys } from '../models/backOfficeKeys';
+import { stations } from '../models/stations';
+
+export type BackOfficeKey = Omit<typeof backOfficeKeys.$inferSelect, 'keyHash'>;
+
+const KEY_COLUMNS = {
+  name: backOfficeKeys.name,
+  stationIds: backOfficeKeys.stationIds,
+  createdAt: backOfficeKeys.createdAt,
+};
+
+/** Returns the key, which cannot be read again. An empty `stationIds` grants every station. */
+export async function createKey(database: Database, name: string, stationIds: string[]): Promise<string> {
+  const rows = await database
+    .select({ id: stations.id })
+    .from(stations)
+    .where(inArray(stations.id, stationIds));
+  const unknownIds = stationIds.filter((stationId) => !rows.some(({ id }) => id === stationId));
+  if (unknownIds.length > 0) throw new OperatorError(`Unknown station id: ${unknownIds.join(', ')}.`);
+
+  const key = generateSecret('psk');
+  const { rowCount } = await database
+    .insert(backOfficeKeys)
+    .values({ name, keyHash: hashSecret(key), stationIds: stationIds.length > 0 ? stationIds : null })
+    .onConflictDoNothing();
+  if (rowCount === 0) throw new OperatorError(`A key named "${name}" already exists.`);
+  return key;
+}
+
+export function listKeys(database: Database): Promise<BackOfficeKey[]> {
+  return database.select(KEY_COLUMNS).from(backOfficeKeys).orderBy(backOfficeKeys.name);
+}
+
+/** Returns whether a key called `name` existed. */
+export async function revokeKey(database: Database, name: string): Promise<boolean> {
+  const { rowCount } = await database.delete(backOfficeKeys).where(eq(backOfficeKeys.name, name));
+  return rowCount !== 0;
+}
+
+export async function findKey(database: Database, key: string): Promise<BackOfficeKey | null> {
+  const [row] = await database
+    .select(KEY_COLUMNS)
+    .from(backOfficeKeys)
+    .where(eq(backOfficeKeys.keyHash, hashSecret(key)));
+  return row ?? null;
+}

@@ -1,0 +1,39 @@
+/** Sends mail through the operator's SMTP server. */
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../../core/settings';
+import { renderMailBody, type MailBody } from './layout';
+
+export interface OutgoingMail extends MailBody {
+  /** Becomes the Message-ID, so that a receiver can drop a copy sent again after a crash. */
+  id: string;
+  to: string;
+  replyTo?: string;
+  subject: string;
+}
+
+export interface Mailer {
+  send(mail: OutgoingMail): Promise<void>;
+  close(): void;
+}
+
+// Well below the job queue's expiry, so that a hung SMTP server fails the job instead of outliving it.
+const SMTP_TIMEOUT_MS = 15_000;
+
+export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer {
+  const transport = createTransport({
+    url: SMTP_URL,
+    pool: true,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const { hostname } = new URL(PUBLIC_URL);
+
+  return {
+    async send({ id, to, replyTo, subject, ...body }) {
+      const messageId = `<${id}@${hostname}>`;
+      await transport.sendMail({ from: MAIL_FROM, to, replyTo, subject, messageId, ...renderMailBody(body) });
+    },
+    close: () => transport.close(),
+  };
+}
