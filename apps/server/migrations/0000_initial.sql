@@ -28,6 +28,14 @@ CREATE TABLE "back_office_keys" (
 	CONSTRAINT "back_office_keys_hash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "source_cache_entries" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" json,
+	"fetched_at" timestamp (3) with time zone,
+	"locked_until" timestamp (3) with time zone,
+	"has_failed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favorites" (
 	"user_id" uuid NOT NULL,
 	"station_id" text NOT NULL,

@@ -9,6 +9,7 @@ import { startBackgroundJobs } from './jobs/backgroundJobs';
 import { buildHttpServer } from './routes/httpServer';
 import { createCatalog } from './services/catalog';
 import type { ServerContext } from './services/context';
+import { createSourceCache } from './services/sourceCache';
 
 export interface RunningServer {
   url: string;
@@ -25,7 +26,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const { events, stop: stopEventBus } = await startEventBus(settings.DATABASE_URL, logger);
   const jobs = await startJobQueue(database, logger);
   const catalog = createCatalog(database, events);
-  const context: ServerContext = { settings, logger, database, events, jobs, catalog, getNow };
+  const sourceCache = createSourceCache(database, logger, getNow);
+  const context: ServerContext = { settings, logger, database, events, jobs, catalog, sourceCache, getNow };
 
   const httpServer = await buildHttpServer(context);
   const url = await httpServer
@@ -37,7 +39,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
   async function stop(): Promise<void> {
     await Promise.all([httpServer.close(), backgroundJobs.stop()]);
-    await Promise.all([jobs.stop(), stopEventBus()]);
+    await Promise.all([jobs.stop(), sourceCache.stop(), stopEventBus()]);
     await database.$client.end();
   }
   return { url, context, stop };

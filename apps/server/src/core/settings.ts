@@ -15,8 +15,9 @@ export const databaseSettingsSchema = z.object({
 });
 
 const PORT_MESSAGE = 'must be a port number';
+const PULL_MESSAGE = 'must be a number of seconds, above 0 and at most 3600';
 
-export const serverSettingsSchema = databaseSettingsSchema.extend({
+const serverVariablesSchema = databaseSettingsSchema.extend({
   PUBLIC_URL: httpUrlSchema,
   SMTP_URL: createUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
@@ -34,6 +35,30 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
+  METAR_TAF_URL: httpUrlSchema.optional(),
+  NOTAM_URL: httpUrlSchema.optional(),
+  NOTAM_CLIENT_ID: z.string().optional(),
+  NOTAM_CLIENT_SECRET: z.string().optional(),
+  NOTAM_PULL_SECONDS: z.coerce
+    .number(PULL_MESSAGE)
+    .positive(PULL_MESSAGE)
+    .max(3600, PULL_MESSAGE)
+    .default(180),
+  FORECAST_URL: httpUrlSchema.optional(),
+  FORECAST_KEY: z.string().optional(),
+});
+type SettingName = keyof z.infer<typeof serverVariablesSchema>;
+
+/** Pairs of a source's URL and a setting that is required once that URL is set. */
+const SOURCE_REQUIREMENTS: [SettingName, SettingName][] = [
+  ['NOTAM_URL', 'NOTAM_CLIENT_ID'],
+  ['NOTAM_URL', 'NOTAM_CLIENT_SECRET'],
+];
+
+export const serverSettingsSchema = serverVariablesSchema.superRefine((settings, context) => {
+  for (const [urlName, name] of SOURCE_REQUIREMENTS) {
+    if (settings[urlName] && !settings[name]) context.addIssue({ code: 'custom', path: [name] });
+  }
 });
 export type Settings = z.infer<typeof serverSettingsSchema>;
 

@@ -5,6 +5,7 @@ import type { JobQueue } from '../core/jobQueue';
 import type { Logger } from '../core/logger';
 import type { Settings } from '../core/settings';
 import type { Catalog } from './catalog';
+import type { SourceCache } from './sourceCache';
 
 export interface ServerContext {
   settings: Settings;
@@ -13,5 +14,6 @@ export interface ServerContext {
   events: EventBus;
   jobs: JobQueue;
   catalog: Catalog;
+  sourceCache: SourceCache;
   getNow: () => Date;
 }
