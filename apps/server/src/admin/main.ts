@@ -2,10 +2,12 @@
 import { Command } from 'commander';
 import { runEntryPoint } from '../core/operatorError';
 import { registerKeyCommands } from './keyCommands';
+import { registerNetworkCommands } from './networkCommands';
 
 const program = new Command('npm run admin --').description(
   'Administer the Planeside database at DATABASE_URL.',
 );
+registerNetworkCommands(program);
 registerKeyCommands(program);
 
 await runEntryPoint(() => program.parseAsync());
