@@ -28,6 +28,30 @@ CREATE TABLE "back_office_keys" (
 	CONSTRAINT "back_office_keys_hash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "diagram_editions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"icao" text NOT NULL,
+	"kind" text NOT NULL,
+	"effective_from" timestamp (3) with time zone NOT NULL,
+	"effective_until" timestamp (3) with time zone,
+	"credit" text,
+	"width_px" integer NOT NULL,
+	"height_px" integer NOT NULL,
+	"pins" jsonb NOT NULL,
+	"digests" jsonb NOT NULL,
+	"airport_hash" text,
+	"ground_layout" jsonb,
+	CONSTRAINT "diagram_editions_start_key" UNIQUE("icao","kind","effective_from")
+);
+--> statement-breakpoint
+CREATE TABLE "diagram_images" (
+	"edition_id" uuid NOT NULL,
+	"variant" text NOT NULL,
+	"sha256" text NOT NULL,
+	"webp" "bytea" NOT NULL,
+	CONSTRAINT "diagram_images_pkey" PRIMARY KEY("edition_id","variant")
+);
+--> statement-breakpoint
 CREATE TABLE "source_cache_entries" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" json,
@@ -97,6 +121,7 @@ CREATE TABLE "trips" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diagram_images" ADD CONSTRAINT "diagram_images_edition_id_diagram_editions_id_fk" FOREIGN KEY ("edition_id") REFERENCES "public"."diagram_editions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -105,6 +130,7 @@ ALTER TABLE "trip_changes" ADD CONSTRAINT "trip_changes_trip_id_trips_id_fk" FOR
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "diagram_images_sha256_index" ON "diagram_images" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "trip_changes_trip_index" ON "trip_changes" USING btree ("trip_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "trip_changes_feed_index" ON "trip_changes" USING btree ("feed_position") WHERE feed_position is not null;--> statement-breakpoint

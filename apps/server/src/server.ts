@@ -25,7 +25,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const database = await openDatabase(settings.DATABASE_URL, logger);
   const { events, stop: stopEventBus } = await startEventBus(settings.DATABASE_URL, logger);
   const jobs = await startJobQueue(database, logger);
-  const catalog = createCatalog(database, events);
+  const catalog = createCatalog({ settings, database, events, getNow });
   const sourceCache = createSourceCache(database, logger, getNow);
   const context: ServerContext = { settings, logger, database, events, jobs, catalog, sourceCache, getNow };
 

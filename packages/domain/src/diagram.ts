@@ -1,8 +1,12 @@
-/** An edition of an airport diagram, as listed in a station's detail. */
+/** The editions of an airport diagram, and the rule that picks the one in force. */
 import { z } from 'zod';
+import { toEpochMs, type Instant } from './time';
 
 const diagramImageSchema = z.object({ url: z.string(), sha256: z.string(), byteCount: z.number() });
 export type DiagramImage = z.infer<typeof diagramImageSchema>;
+
+const diagramPinSchema = z.object({ x: z.number(), y: z.number() });
+export type DiagramPin = z.infer<typeof diagramPinSchema>;
 
 export const diagramEditionSchema = z.object({
   id: z.string(),
@@ -15,9 +19,32 @@ export const diagramEditionSchema = z.object({
   widthPx: z.number(),
   heightPx: z.number(),
   /** This station's ramp, as fractions of the width and height. */
-  pin: z.object({ x: z.number(), y: z.number() }).nullable(),
+  pin: diagramPinSchema.nullable(),
   day: diagramImageSchema,
   night: diagramImageSchema,
   thumbnail: diagramImageSchema,
 });
 export type DiagramEdition = z.infer<typeof diagramEditionSchema>;
+
+interface DatedEdition {
+  kind: DiagramEdition['kind'];
+  effectiveFrom: Instant;
+}
+
+export function hasEditionBegun(edition: DatedEdition, now: Instant): boolean {
+  return toEpochMs(edition.effectiveFrom) <= toEpochMs(now);
+}
+
+/**
+ * Returns the latest chart that has begun at `now`, even if it has expired. Without one, returns the
+ * latest runway diagram that has begun, or `null`.
+ */
+export function findEditionInForce<Edition extends DatedEdition>(
+  editions: readonly Edition[],
+  now: Instant,
+): Edition | null {
+  const latestFirst = editions
+    .filter((edition) => hasEditionBegun(edition, now))
+    .sort((left, right) => toEpochMs(right.effectiveFrom) - toEpochMs(left.effectiveFrom));
+  return latestFirst.find((edition) => edition.kind === 'chart') ?? latestFirst[0] ?? null;
+}

@@ -10,6 +10,7 @@ import type { ServerContext } from '../services/context';
 import { registerAccountRoutes, registerSignInRoutes } from './accounts';
 import { registerApiDocs } from './apiDocs';
 import { registerBackOfficeRoutes } from './backOffice';
+import { registerDiagramRoutes } from './diagrams';
 import { BODY_LIMIT_BYTES, handleError } from './errorHandler';
 import { requireBackOfficeKey, requireSession } from './guards';
 import { registerHealthRoute } from './health';
@@ -92,6 +93,7 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
     requireSession(userRouter, context);
     registerAccountRoutes(userRouter, context);
     registerStationRoutes(userRouter, context);
+    registerDiagramRoutes(userRouter, context);
     registerFavoriteRoutes(userRouter, context);
     registerTripRoutes(userRouter, context);
     registerInboxRoutes(userRouter, context);
