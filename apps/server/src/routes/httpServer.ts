@@ -4,7 +4,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@planeside/domain/api';
 import { ApiError, collectFieldErrors, createValidationError } from '@planeside/domain/errors';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { z } from 'zod';
 import type { ServerContext } from '../services/context';
 import { registerAccountRoutes, registerSignInRoutes } from './accounts';
@@ -43,8 +43,9 @@ function configureJson(router: Router): void {
 }
 
 export async function buildHttpServer(context: ServerContext): Promise<Router> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
   const router: Router = Fastify({
-    loggerInstance: context.logger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: context.settings.TRUST_PROXY,
