@@ -120,6 +120,22 @@ CREATE TABLE "trips" (
 	"document" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notam_airports" (
+	"icao" text PRIMARY KEY NOT NULL,
+	"records" json DEFAULT '[]'::json NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"synced_at" timestamp (3) with time zone,
+	"reload_at" timestamp (3) with time zone,
+	"failed_at" timestamp (3) with time zone,
+	"miss_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notam_pull_schedule" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"next_pull_at" timestamp (3) with time zone NOT NULL,
+	"previous_kind" text
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diagram_images" ADD CONSTRAINT "diagram_images_edition_id_diagram_editions_id_fk" FOREIGN KEY ("edition_id") REFERENCES "public"."diagram_editions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favorites" ADD CONSTRAINT "favorites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

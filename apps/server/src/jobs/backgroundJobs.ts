@@ -6,6 +6,7 @@ import { sessions } from '../models/accounts';
 import type { ServerContext } from '../services/context';
 import { createMailer } from '../services/mail/mailer';
 import { endSessions } from '../services/sessions';
+import { startNotamWorkers } from './pullNotams';
 import { sendTripMail } from './sendTripMail';
 
 async function deleteExpiredRows({ database, getNow }: ServerContext): Promise<void> {
@@ -18,6 +19,7 @@ export function startBackgroundJobs(context: ServerContext): Stoppable {
   const workers = [
     jobs.startWorker('trip-mail', ({ tripId }) => sendTripMail(database, mailer, tripId)),
     startLoop('clean-up', HOUR_MS, logger, () => deleteExpiredRows(context)),
+    ...startNotamWorkers(context),
   ];
   return {
     async stop() {

@@ -19,6 +19,7 @@ import { registerLiveUpdates } from './liveUpdates';
 import type { Router } from './router';
 import { registerFavoriteRoutes, registerStationRoutes } from './stations';
 import { registerTripRoutes } from './trips';
+import { registerWeatherRoute } from './weather';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -95,6 +96,7 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
     registerAccountRoutes(userRouter, context);
     registerStationRoutes(userRouter, context);
     registerDiagramRoutes(userRouter, context);
+    registerWeatherRoute(userRouter, context);
     registerFavoriteRoutes(userRouter, context);
     registerTripRoutes(userRouter, context);
     registerInboxRoutes(userRouter, context);
