@@ -74,7 +74,7 @@ export async function encodeDrawing({ sheet, toSvg }: RunwayDrawing, sidePx: num
   const [day, night, thumbnail] = await Promise.all([
     rasterizeSvg(DAY_PALETTE, size).webp(DRAWING_ENCODING).toBuffer(),
     rasterizeSvg(NIGHT_PALETTE, size).webp(DRAWING_ENCODING).toBuffer(),
-    rasterizeSvg(DAY_PALETTE, scaleToSide(sheet, THUMBNAIL_SIDE_PX)).webp(THUMBNAIL_ENCODING).toBuffer(),
+    rasterizeSvg(DAY_PALETTE, scaleToSide(sheet, THUMBNAIL_SIDE_PX)).webp(DRAWING_ENCODING).toBuffer(),
   ]);
   return { widthPx: size.width, heightPx: size.height, images: { day, night, thumbnail } };
 }

@@ -20,7 +20,7 @@ interface RedrawOptions {
 
 /** Each airport encodes three images at once, so two keep Node's four worker threads busy. */
 const CONCURRENT_AIRPORT_COUNT = 2;
-/** Each announcement makes every server reload its catalog, so a long run batches them. */
+/** Each announcement makes every server reload its catalog, so new airports are announced in batches. */
 const AIRPORTS_PER_ANNOUNCEMENT = 50;
 
 function isOutdated(airport: Airport | undefined, editions: EditionSummary[]): boolean {
@@ -40,6 +40,8 @@ async function redrawAirport(database: Database, icao: string): Promise<void> {
 
   await updateEditions(database, icao, async (transaction, allEditions) => {
     const editions = allEditions.filter((edition) => edition.kind === 'runway');
+    // The old images are deleted, so servers must stop listing them at once.
+    if (editions.length > 0) await publishEvent(transaction, 'catalog_changed');
     const layoutEditions = editions.filter((edition) => edition.hasGroundLayout);
     await deleteEditions(
       transaction,

@@ -6,8 +6,11 @@ import type { NewEdition } from './storage';
 
 type RunwayEditionFields = Pick<NewEdition, 'effectiveFrom' | 'effectiveUntil' | 'credit' | 'groundLayout'>;
 
-/** About one pixel to the point at 8× on a phone. Taxiway letters are smaller and take `MAX_SIDE_PX`. */
-const RUNWAYS_ONLY_SIDE_PX = 3072;
+/**
+ * Nearly one pixel to the point at 8× on a phone. Encoding slows sharply above this size, so only a
+ * ground layout, with its small taxiway letters, takes `MAX_SIDE_PX`.
+ */
+const RUNWAYS_ONLY_SIDE_PX = 2816;
 
 export async function renderRunwayEdition(
   airport: Airport,

@@ -83,6 +83,16 @@ export function isBoxInside(box: Box, bounds: Box): boolean {
   );
 }
 
+export function countPointsInside(points: Point[], { center, width, height, angle }: Box): number {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return points.filter(
+    ({ x, y }) =>
+      Math.abs((x - center.x) * cosine + (y - center.y) * sine) < width / 2 &&
+      Math.abs((y - center.y) * cosine - (x - center.x) * sine) < height / 2,
+  ).length;
+}
+
 /** Returns a point every `interval` along the line through `points`, beginning with the first. */
 export function samplePolyline(points: Point[], interval: number): Point[] {
   const samples: Point[] = [];

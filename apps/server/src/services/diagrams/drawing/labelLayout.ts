@@ -2,29 +2,24 @@
 import type { GroundLayout } from '../../../models/diagrams';
 import { formatCount } from './frame';
 import {
-  clampValue,
+  countPointsInside,
   createSegmentBox,
   doBoxesOverlap,
-  getDistance,
   movePoint,
   samplePolyline,
   type Box,
   type Point,
 } from './geometry';
 import { toPoints } from './ground';
-import { createCallout, createLabel, createLabelPlacer, type Label, type LabelPlacer } from './labels';
+import { createCallout, createLabel, createLabelPlacer, type Label } from './labels';
 import type { RunwayEnd, RunwayShape } from './runways';
 import type { Sheet } from './sheet';
+import { placeTaxiwayLabels } from './taxiwayLabels';
 import { hasGlyphs, shapeText } from './text';
 
 export interface StationMarker {
   name: string | null;
   point: Point;
-}
-
-interface Taxiway {
-  designator: string | null;
-  samples: Point[];
 }
 
 export const STATION_MARKER_RADIUS = 12;
@@ -34,6 +29,8 @@ const DESIGNATOR_FONT_SIZE = 30;
 const STATION_FONT_SIZE = 26;
 const MAX_STATION_LABEL_WIDTH = 380;
 const DIMENSIONS_FONT_SIZES = [20, 16, 12, 9];
+/** From the runway's middle, as fractions of its length. */
+const DIMENSIONS_OFFSETS = [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3];
 
 const LEADER_LENGTHS = [14, 24, 38, 56, 80, 110, 150, 200];
 const LEADER_DEVIATIONS = [0, 0.3, 0.6, 0.9, 1.2, 1.57, 1.9, 2.3, 2.7, Math.PI].flatMap((angle) => [
@@ -42,12 +39,12 @@ const LEADER_DEVIATIONS = [0, 0.3, 0.6, 0.9, 1.2, 1.57, 1.9, 2.3, 2.7, Math.PI].
 ]);
 /** Kept free beyond each runway end, so that no label seems to name a neighboring runway. */
 const END_CLEARANCE = 9;
-const TAXIWAY_SAMPLE_INTERVAL = 3;
-const TAXIWAY_LABEL_SPACING = 150;
-const HIDDEN_SAMPLE_COST = 8;
+const SAMPLE_INTERVAL = 3;
+const HIDDEN_SAMPLE_COST = 5;
 
 function* listDesignatorCandidates({ designator, point, angle }: RunwayEnd): Iterable<Label> {
-  const text = shapeText(designator, 'mono', DESIGNATOR_FONT_SIZE);
+  // Not the monospaced font: at thumbnail size, its dotted zero reads as an eight.
+  const text = shapeText(designator, 'sans', DESIGNATOR_FONT_SIZE);
   for (const leaderLength of LEADER_LENGTHS) {
     for (const deviation of LEADER_DEVIATIONS) {
       yield createCallout('designator', text, point, angle + Math.PI + deviation, leaderLength);
@@ -71,47 +68,40 @@ function* listStationCandidates({ name, point }: StationMarker): Iterable<Label>
   }
 }
 
-function* listDimensionsCandidates({ runway, box }: RunwayShape): Iterable<Label> {
+function* listDimensionsCandidates({ runway, box }: RunwayShape, runways: RunwayShape[]): Iterable<Label> {
   const content = `${formatCount(runway.lengthFt)} × ${formatCount(runway.widthFt)} ft`;
   const uprightAngle = Math.cos(box.angle) < 0 ? box.angle + Math.PI : box.angle;
+  const otherBoxes = runways.map((other) => other.box).filter((otherBox) => otherBox !== box);
   for (const fontSize of DIMENSIONS_FONT_SIZES) {
     const text = shapeText(content, 'sans', fontSize);
     const sideOffset = box.height / 2 + text.height * 0.9 + 2;
-    for (const fraction of [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3]) {
+    const labels = DIMENSIONS_OFFSETS.flatMap((fraction) => {
       const axisPoint = movePoint(box.center, box.angle, fraction * box.width);
-      for (const side of [-1, 1]) {
-        const center = movePoint(axisPoint, uprightAngle + Math.PI / 2, side * sideOffset);
-        yield createLabel('dimensions', text, center, uprightAngle);
-      }
-    }
-  }
-}
-
-/** Labels each taxiway from its middle outward, and repeats the label along a long one. */
-function placeTaxiwayLabels(placer: LabelPlacer, taxiways: Taxiway[], sheet: Sheet): void {
-  const fontSize = clampValue(50 * sheet.unitsPerMeter, 6, 15);
-  const longestFirst = taxiways.toSorted((left, right) => right.samples.length - left.samples.length);
-  for (const { designator, samples } of longestFirst) {
-    if (!designator || !hasGlyphs(designator, 'mono')) continue;
-    const text = shapeText(designator, 'mono', fontSize);
-    const middleIndex = Math.floor(samples.length / 2);
-    for (const point of [...samples.slice(middleIndex), ...samples.slice(0, middleIndex).reverse()]) {
-      const isLabeledNearby = placer.labels.some(
-        (label) =>
-          label.text.content === designator && getDistance(label.box.center, point) < TAXIWAY_LABEL_SPACING,
+      return [-sideOffset, sideOffset].map((offset) =>
+        createLabel(
+          'dimensions',
+          text,
+          movePoint(axisPoint, uprightAngle + Math.PI / 2, offset),
+          uprightAngle,
+        ),
       );
-      if (!isLabeledNearby) placer.placeLabel([createLabel('taxiway', text, point)]);
-    }
+    });
+    // Between two close runways, the label could be read as either one's.
+    const isAmbiguous = (label: Label) =>
+      otherBoxes.some((otherBox) => doBoxesOverlap(label.box, otherBox, text.height));
+    yield* labels.filter((label) => !isAmbiguous(label));
+    yield* labels.filter(isAmbiguous);
   }
 }
 
-/** Moves each candidate down the order of preference by the length of taxiway that it would hide. */
-function rankCandidates(candidates: Iterable<Label>, taxiwayBoxes: Box[]): Label[] {
+/** Moves each candidate down the order of preference by how many of `groundSamples` it would hide. */
+function rankCandidates(candidates: Iterable<Label>, groundSamples: Point[]): Iterable<Label> {
+  if (groundSamples.length === 0) return candidates;
   return [...candidates]
-    .map((label, index) => {
-      const hiddenCount = taxiwayBoxes.filter((box) => doBoxesOverlap(label.box, box)).length;
-      return { label, cost: index + hiddenCount * HIDDEN_SAMPLE_COST };
-    })
+    .map((label, index) => ({
+      label,
+      cost: index + countPointsInside(groundSamples, label.box) * HIDDEN_SAMPLE_COST,
+    }))
     .sort((left, right) => left.cost - right.cost)
     .map(({ label }) => label);
 }
@@ -131,22 +121,26 @@ export function layOutLabels(
     .filter((line) => line.kind !== 'pavement')
     .map(({ designator, positions }) => ({
       designator,
-      samples: samplePolyline(toPoints(positions, sheet), TAXIWAY_SAMPLE_INTERVAL),
+      samples: samplePolyline(toPoints(positions, sheet), SAMPLE_INTERVAL),
     }));
   const placer = createLabelPlacer(sheet.mapBounds, [
     ...runways.map((runway) => runway.box),
     ...ends.map(({ point, angle }) => createSegmentBox(point, movePoint(point, angle, -END_CLEARANCE), 1)),
     ...markers.map(({ point }) => createSquare(point, 2 * STATION_MARKER_RADIUS)),
   ]);
-  const taxiwayBoxes = taxiways.flatMap(({ samples }) =>
-    samples.map((point) => createSquare(point, TAXIWAY_SAMPLE_INTERVAL)),
-  );
+  const groundSamples = [
+    ...taxiways.flatMap((taxiway) => taxiway.samples),
+    ...layout.areas
+      .flatMap((area) => area.rings)
+      .flatMap((ring) => samplePolyline(toPoints(ring, sheet), SAMPLE_INTERVAL)),
+  ];
 
-  for (const end of ends) placer.placeLabel(rankCandidates(listDesignatorCandidates(end), taxiwayBoxes));
-  for (const marker of markers)
-    placer.placeLabel(rankCandidates(listStationCandidates(marker), taxiwayBoxes));
-  for (const runway of runways)
-    placer.placeLabel(rankCandidates(listDimensionsCandidates(runway), taxiwayBoxes));
+  const candidateLists = [
+    ...ends.map(listDesignatorCandidates),
+    ...markers.map(listStationCandidates),
+    ...runways.map((runway) => listDimensionsCandidates(runway, runways)),
+  ];
+  for (const candidates of candidateLists) placer.placeLabel(rankCandidates(candidates, groundSamples));
   placeTaxiwayLabels(placer, taxiways, sheet);
   return placer.labels;
 }

@@ -1,5 +1,13 @@
 /** Labels: how one is drawn, and how it is placed clear of everything placed before it. */
-import { createSegmentBox, doBoxesOverlap, isBoxInside, movePoint, type Box, type Point } from './geometry';
+import {
+  createSegmentBox,
+  doBoxesOverlap,
+  getAngle,
+  isBoxInside,
+  movePoint,
+  type Box,
+  type Point,
+} from './geometry';
 import type { Palette } from './palette';
 import { createElement, createGroup, drawStroke, toPathData } from './svg';
 import { drawText, type TextShape } from './text';
@@ -28,6 +36,7 @@ export interface LabelPlacer {
 
 const LABEL_GAP = 1.5;
 const LEADER_WIDTH = 1.5;
+const SHARED_LEADER_LENGTH = 6;
 
 export function createLabel(kind: Label['kind'], text: TextShape, center: Point, angle = 0): Label {
   const padding = 2 * LABEL_STYLES[kind].padding * text.height;
@@ -49,6 +58,15 @@ export function createCallout(
   return { kind, text, box: { ...box, center }, leader: [anchor, movePoint(anchor, angle, leaderLength)] };
 }
 
+/** Leaves out the leader's start, so that two leaders can share an anchor. */
+function createLeaderBox(anchor: Point, edge: Point): Box {
+  return createSegmentBox(
+    movePoint(anchor, getAngle(anchor, edge), SHARED_LEADER_LENGTH),
+    edge,
+    LEADER_WIDTH,
+  );
+}
+
 /** A label avoids `obstacles`, other labels and their leaders. A leader may cross `obstacles`. */
 export function createLabelPlacer(bounds: Box, obstacles: Box[]): LabelPlacer {
   const labels: Label[] = [];
@@ -57,7 +75,7 @@ export function createLabelPlacer(bounds: Box, obstacles: Box[]): LabelPlacer {
 
   function placeLabel(candidates: Iterable<Label>): boolean {
     for (const label of candidates) {
-      const boxes = label.leader ? [label.box, createSegmentBox(...label.leader, LEADER_WIDTH)] : [label.box];
+      const boxes = label.leader ? [label.box, createLeaderBox(...label.leader)] : [label.box];
       if (
         isBoxInside(label.box, bounds) &&
         isClear(label.box, obstacles) &&

@@ -50,6 +50,10 @@ function isPaved({ runway }: RunwayShape): boolean {
   return !UNPAVED_SURFACE.test(runway.surface ?? '');
 }
 
+function getUnpavedColor({ runway }: RunwayShape, palette: Palette): string {
+  return /water/i.test(runway.surface ?? '') ? palette.waterway : palette.unpavedRunway;
+}
+
 function drawEndMarkings(end: RunwayEnd, unit: number, color: string): string {
   function drawStripes(start: number, length: number, thickness: number, offsets: number[]): string {
     const stripes = offsets
@@ -58,7 +62,7 @@ function drawEndMarkings(end: RunwayEnd, unit: number, color: string): string {
     return drawStroke(stripes.join(''), color, thickness * unit);
   }
   function drawCharacters(content: string, distance: number): string {
-    const text = shapeText(content, 'mono', 0.7 * unit, 0.84 * unit);
+    const text = shapeText(content, 'sans', 0.7 * unit, 0.84 * unit);
     return createGroup({ x: distance * unit, y: 0 }, Math.PI / 2, [drawText(text, color)]);
   }
 
@@ -76,6 +80,7 @@ function drawEndMarkings(end: RunwayEnd, unit: number, color: string): string {
 }
 
 function drawMarkings({ box, ends }: RunwayShape, color: string): string {
+  if (box.width < box.height) return '';
   const unit = Math.min(box.height, box.width / (2 * END_MARKINGS_LENGTH));
   const length = box.width - 2 * CENTERLINE_START * unit;
   // An odd number of equal dashes and gaps makes the centerline symmetrical.
@@ -99,7 +104,9 @@ function drawSurface({ box }: RunwayShape, color: string): string {
 export function drawRunways(shapes: RunwayShape[], palette: Palette): string[] {
   const pavedShapes = shapes.filter(isPaved).sort((left, right) => left.box.width - right.box.width);
   return [
-    ...shapes.filter((shape) => !isPaved(shape)).map((shape) => drawSurface(shape, palette.unpavedRunway)),
+    ...shapes
+      .filter((shape) => !isPaved(shape))
+      .map((shape) => drawSurface(shape, getUnpavedColor(shape, palette))),
     ...pavedShapes.flatMap((shape) => [
       drawSurface(shape, palette.runway),
       drawMarkings(shape, palette.marking),

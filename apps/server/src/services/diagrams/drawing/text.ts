@@ -11,6 +11,11 @@ export interface TextShape extends Size {
   scale: number;
 }
 
+interface Outline {
+  pathData: string;
+  advance: number;
+}
+
 function openFont(modulePath: string): Font {
   return openSync(createRequire(import.meta.url).resolve(modulePath)) as Font;
 }
@@ -23,8 +28,22 @@ type FontName = keyof typeof FONTS;
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
+/** Designators and captions repeat from one airport to the next. */
+const outlineCache = new Map<string, Outline>();
+
 export function hasGlyphs(content: string, fontName: FontName): boolean {
   return FONTS[fontName].glyphsForString(content).every((glyph) => glyph.id !== 0);
+}
+
+function createOutline(content: string, font: Font): Outline {
+  const { glyphs, positions } = font.layout(content);
+  let pathData = '';
+  let advance = 0;
+  for (const [index, glyph] of glyphs.entries()) {
+    pathData += glyph.path.translate(advance, 0).toSVG();
+    advance += positions[index]?.xAdvance ?? glyph.advanceWidth;
+  }
+  return { pathData, advance };
 }
 
 /** Shrinks the text below `fontSize` if it would be wider than `maxWidth`. */
@@ -35,13 +54,10 @@ export function shapeText(
   maxWidth = Infinity,
 ): TextShape {
   const font = FONTS[fontName];
-  const { glyphs, positions } = font.layout(content);
-  let pathData = '';
-  let advance = 0;
-  for (const [index, glyph] of glyphs.entries()) {
-    pathData += glyph.path.translate(advance, 0).toSVG();
-    advance += positions[index]?.xAdvance ?? glyph.advanceWidth;
-  }
+  const cacheKey = `${fontName}:${content}`;
+  const outline = outlineCache.get(cacheKey) ?? createOutline(content, font);
+  outlineCache.set(cacheKey, outline);
+  const { pathData, advance } = outline;
   const scale = Math.min(fontSize / font.unitsPerEm, maxWidth / advance);
   return { content, pathData, scale, width: advance * scale, height: font.capHeight * scale };
 }
