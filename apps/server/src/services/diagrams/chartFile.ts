@@ -8,6 +8,7 @@ import { MAX_SIDE_PX, scaleToSide, type Bitmap } from './images';
 
 const MAX_MEGAPIXELS = 100;
 const MIN_SIDE_PX = 100;
+const PDF_TRAILER_BYTES = 1024;
 
 function refuseUnreadableFile(error: unknown): never {
   const [reason] = (error as Error).message.split('\n');
@@ -74,6 +75,9 @@ async function renderOnlyPage(document: PDFiumDocument, airport: Airport): Promi
 }
 
 export async function decodePdf(content: Buffer, airport: Airport): Promise<Bitmap> {
+  // PDFium repairs a truncated file where it can, which could publish part of a chart.
+  if (!content.includes('%%EOF', -PDF_TRAILER_BYTES))
+    throw new OperatorError('The PDF is incomplete. Download it again.');
   const { PDFiumLibrary } = await import('@hyzyla/pdfium');
   const library = await PDFiumLibrary.init();
   let document: PDFiumDocument | undefined;

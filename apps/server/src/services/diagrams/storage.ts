@@ -85,7 +85,7 @@ export async function deleteEditions(queryable: Queryable, editions: EditionSumm
 }
 
 /** Whether a later edition of the same kind, among the airport's `editions`, has begun at `now`. */
-export function isSuperseded(edition: EditionSummary, editions: EditionSummary[], now: Date): boolean {
+function isSuperseded(edition: EditionSummary, editions: EditionSummary[], now: Date): boolean {
   const sameKind = editions.filter(({ kind }) => kind === edition.kind);
   return hasEditionBegun(edition, now) && edition !== findEditionInForce(sameKind, now);
 }

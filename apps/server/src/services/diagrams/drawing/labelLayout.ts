@@ -20,9 +20,8 @@ import { hasGlyphs, shapeText } from './text';
 export interface StationMarker {
   name: string | null;
   point: Point;
+  radius: number;
 }
-
-export const STATION_MARKER_RADIUS = 12;
 
 /** 10.5 px when the sheet is shown 358 px wide. */
 const DESIGNATOR_FONT_SIZE = 30;
@@ -52,18 +51,12 @@ function* listDesignatorCandidates({ designator, point, angle }: RunwayEnd): Ite
   }
 }
 
-function* listStationCandidates({ name, point }: StationMarker): Iterable<Label> {
+function* listStationCandidates({ name, point, radius }: StationMarker): Iterable<Label> {
   const content = name && hasGlyphs(name, 'sans') ? name : 'Station';
   const text = shapeText(content, 'sans', STATION_FONT_SIZE, MAX_STATION_LABEL_WIDTH);
   for (const leaderLength of LEADER_LENGTHS) {
     for (const angle of LEADER_DEVIATIONS) {
-      yield createCallout(
-        'station',
-        text,
-        movePoint(point, angle, STATION_MARKER_RADIUS),
-        angle,
-        leaderLength,
-      );
+      yield createCallout('station', text, movePoint(point, angle, radius), angle, leaderLength);
     }
   }
 }
@@ -126,7 +119,7 @@ export function layOutLabels(
   const placer = createLabelPlacer(sheet.mapBounds, [
     ...runways.map((runway) => runway.box),
     ...ends.map(({ point, angle }) => createSegmentBox(point, movePoint(point, angle, -END_CLEARANCE), 1)),
-    ...markers.map(({ point }) => createSquare(point, 2 * STATION_MARKER_RADIUS)),
+    ...markers.map(({ point, radius }) => createSquare(point, 2 * radius)),
   ]);
   const groundSamples = [
     ...taxiways.flatMap((taxiway) => taxiway.samples),

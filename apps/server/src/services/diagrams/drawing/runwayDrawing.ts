@@ -2,9 +2,9 @@
 import type { GroundLayout, StationPin } from '../../../models/diagrams';
 import { getRunwayEnds, listDrawnStations, type Airport } from '../airports';
 import { drawFrame } from './frame';
-import type { Point, Size } from './geometry';
+import type { Size } from './geometry';
 import { drawGround, listLayoutPositions } from './ground';
-import { layOutLabels, STATION_MARKER_RADIUS } from './labelLayout';
+import { layOutLabels, type StationMarker } from './labelLayout';
 import { drawLabel, type Label } from './labels';
 import type { Palette } from './palette';
 import { createRunwayShape, drawRunways, type RunwayShape } from './runways';
@@ -20,11 +20,14 @@ export interface RunwayDrawing {
 }
 
 const EMPTY_LAYOUT: GroundLayout = { areas: [], lines: [] };
+const MARKER_RADIUS = 12;
+/** Smaller, so that the marker does not hide the station's own ramp. */
+const MARKER_RADIUS_ON_LAYOUT = 7;
 
-function drawStationMarker({ x, y }: Point, palette: Palette): string[] {
+function drawStationMarker({ point: { x, y }, radius }: StationMarker, palette: Palette): string[] {
   return [
-    createElement('circle', { cx: x, cy: y, r: STATION_MARKER_RADIUS, fill: palette.text }),
-    createElement('circle', { cx: x, cy: y, r: STATION_MARKER_RADIUS - 3, fill: palette.station }),
+    createElement('circle', { cx: x, cy: y, r: radius, fill: palette.text }),
+    createElement('circle', { cx: x, cy: y, r: radius * 0.75, fill: palette.station }),
   ];
 }
 
@@ -41,7 +44,8 @@ export function createRunwayDrawing(
     ...listLayoutPositions(layout),
   ]);
   const runways = airport.runways.map((runway) => createRunwayShape(runway, sheet));
-  const markers = stations.map((station) => ({ ...station, point: sheet.toPoint(station) }));
+  const radius = groundLayout ? MARKER_RADIUS_ON_LAYOUT : MARKER_RADIUS;
+  const markers = stations.map((station) => ({ ...station, radius, point: sheet.toPoint(station) }));
   const labels = layOutLabels(sheet, runways, markers, layout);
 
   return {
@@ -68,7 +72,7 @@ export function createRunwayDrawing(
           ...drawGround(layout, sheet, palette),
           ...drawRunways(runways, palette),
           ...labels.map((label) => drawLabel(label, palette)),
-          ...markers.flatMap(({ point }) => drawStationMarker(point, palette)),
+          ...markers.flatMap((marker) => drawStationMarker(marker, palette)),
         ],
       ),
   };

@@ -54,9 +54,9 @@ export function shapeText(
   maxWidth = Infinity,
 ): TextShape {
   const font = FONTS[fontName];
-  const cacheKey = `${fontName}:${content}`;
-  const outline = outlineCache.get(cacheKey) ?? createOutline(content, font);
-  outlineCache.set(cacheKey, outline);
+  const outlineKey = `${fontName}:${content}`;
+  const outline = outlineCache.get(outlineKey) ?? createOutline(content, font);
+  outlineCache.set(outlineKey, outline);
   const { pathData, advance } = outline;
   const scale = Math.min(fontSize / font.unitsPerEm, maxWidth / advance);
   return { content, pathData, scale, width: advance * scale, height: font.capHeight * scale };
