@@ -1,7 +1,21 @@
 /** `admin import` and `admin export`. Their modules load on use, so that other commands start quickly. */
 import type { Command } from 'commander';
+import type { Database } from '../core/database';
 import type { ImportOptions } from '../services/network/importNetwork';
 import { withDatabase } from './withDatabase';
+
+const AIRPORTS_PER_PROGRESS_LINE = 10;
+
+function printProgress(completedCount: number, totalCount: number): void {
+  if ([1, totalCount].includes(completedCount) || completedCount % AIRPORTS_PER_PROGRESS_LINE === 0) {
+    console.log(`Runway diagrams: ${completedCount} of ${totalCount} drawn.`);
+  }
+}
+
+async function redrawDiagrams(database: Database): Promise<void> {
+  const { redrawRunwayDiagrams } = await import('../services/diagrams/runwayDiagrams');
+  await redrawRunwayDiagrams(database, { onProgress: printProgress });
+}
 
 export function registerNetworkCommands(program: Command): void {
   program
@@ -15,6 +29,7 @@ export function registerNetworkCommands(program: Command): void {
         const { formatImportSummary } = await import('../services/network/importSummary');
         const result = await importNetwork(database, inputPath, options);
         console.log(formatImportSummary(result, options));
+        if (!options.dryRun) await redrawDiagrams(database);
       }),
     );
 

@@ -1,7 +1,7 @@
 /** The problems found in an import's files, collected so that one run reports all of them. */
 import { OperatorError } from '../../core/operatorError';
 
-export interface Problem {
+interface Problem {
   /** A file name, or a workbook's file name and sheet. */
   source: string;
   /** As a spreadsheet numbers it: from 1, counting title and empty rows. */

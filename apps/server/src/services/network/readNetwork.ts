@@ -1,12 +1,12 @@
 /** Reads and validates an import's files, without touching the database. */
-import type { Contact, OpeningPeriod } from '@planeside/domain/station';
+import type { Amenity, Contact, OpeningPeriod, Recommendation } from '@planeside/domain/station';
 import { WEEKDAYS } from '@planeside/domain/time';
 import type { StationRow } from '../../models/stations';
 import { createProblemLog, quoteText } from './problems';
 import { readSheets } from './sheets/readSheets';
 import { readRecords } from './sheets/records';
 import { checkContactRoles, groupRowsByStation, indexStations } from './stationRows';
-import type { RowOf, TableName } from './tables';
+import type { DetailTableName, RowOf, TableName } from './tables';
 
 type OptionalList = 'openingPeriods' | 'amenities' | 'frequencies' | 'runways' | 'recommendations';
 
@@ -45,6 +45,26 @@ function toOpeningPeriods(rows: RowOf<'hours'>[]): OpeningPeriod[] {
   );
 }
 
+/** A category keeps the spelling of its first row, so that "fuel" joins the group "Fuel". */
+function toAmenities(rows: RowOf<'amenities'>[]): Amenity[] {
+  const spellingByKey = new Map(rows.toReversed().map(({ category }) => [category.toLowerCase(), category]));
+  return rows.map(({ category, label, requestable }) => ({
+    category: spellingByKey.get(category.toLowerCase()) ?? category,
+    label,
+    requestable: requestable ?? false,
+  }));
+}
+
+function toRecommendation({
+  title,
+  category,
+  description,
+  lat,
+  lng,
+}: RowOf<'recommendations'>): Recommendation {
+  return { title, category, description: description ?? '', lat, lng };
+}
+
 function omitStationId<Row extends { stationId: string }>({ stationId: _stationId, ...values }: Row) {
   return values;
 }
@@ -68,7 +88,7 @@ export async function readNetwork(inputPath: string): Promise<ImportedNetwork> {
   const stationIndex = stationRecords && indexStations(stationRecords, log);
 
   /** Returns a lookup of a station's rows, which gives `undefined` when the table was left out. */
-  function createRowLookup<Name extends TableName>(tableName: Name) {
+  function createRowLookup<Name extends DetailTableName>(tableName: Name) {
     const recordSet = readTable(tableName);
     if (!recordSet) return () => undefined;
     const rowsByStation = groupRowsByStation(recordSet, tableName, stationIndex, log);
@@ -87,22 +107,16 @@ export async function readNetwork(inputPath: string): Promise<ImportedNetwork> {
   const stations = [...(stationIndex ?? [])].flatMap(([key, { row }]): ImportedStation | [] => {
     if (!row) return [];
     const hoursRows = getHours(key);
+    const amenityRows = getAmenities(key);
     return {
       ...row,
       isUS: row.isUS ?? row.country === 'US',
       contacts: getContacts(key)?.map(toContact) ?? [],
       openingPeriods: hoursRows && toOpeningPeriods(hoursRows),
-      amenities: getAmenities(key)?.map(({ category, label, requestable }) => ({
-        category,
-        label,
-        requestable: requestable ?? false,
-      })),
+      amenities: amenityRows && toAmenities(amenityRows),
       frequencies: getFrequencies(key)?.map(omitStationId),
       runways: getRunways(key)?.map(omitStationId),
-      recommendations: getRecommendations(key)?.map((recommendation) => ({
-        ...omitStationId(recommendation),
-        description: recommendation.description ?? '',
-      })),
+      recommendations: getRecommendations(key)?.map(toRecommendation),
     };
   });
   return { stations, ignoredInputs };

@@ -1,16 +1,17 @@
 /** The rules that span rows: unique station ids, known stations, and both contacts for each station. */
+import { groupBy } from '../../core/groupBy';
 import { CONTACT_ROLES, toStationKey } from './cells/text';
 import { parseRecord } from './parseRecord';
 import { quoteText, type ProblemLog } from './problems';
 import type { RecordSet, SheetRecord } from './sheets/records';
-import { getTable, type RowOf, type TableName } from './tables';
+import { getTable, type DetailTableName, type RowOf } from './tables';
 
 const MAX_STATION_COUNT = 25_000;
 
 /** By station key. It includes invalid rows, so that their other rows are still checked. */
 export type StationIndex = Map<
   string,
-  { id: string; rowNumber: number; country: string | undefined; row: RowOf<'stations'> | null }
+  { id: string; rowNumber: number; validValues: Partial<RowOf<'stations'>>; row: RowOf<'stations'> | null }
 >;
 
 export function indexStations({ source, records }: RecordSet, log: ProblemLog): StationIndex {
@@ -23,14 +24,14 @@ export function indexStations({ source, records }: RecordSet, log: ProblemLog): 
   for (const record of records) {
     const { rowNumber } = record;
     const { validValues, row } = parseRecord(record, 'stations', log);
-    const { id, country } = validValues;
+    const { id } = validValues;
     if (id === undefined) continue;
     const earlier = stationIndex.get(toStationKey(id));
     if (earlier) {
       const message = `The id ${quoteText(id)} is repeated: row ${earlier.rowNumber} has ${quoteText(earlier.id)}.`;
       log.addProblem({ source, rowNumber, column: 'id', message });
     } else {
-      stationIndex.set(toStationKey(id), { id, rowNumber, country, row });
+      stationIndex.set(toStationKey(id), { id, rowNumber, validValues, row });
     }
   }
   return stationIndex;
@@ -45,14 +46,14 @@ function getRecordKey({ cells }: Pick<SheetRecord, 'cells'>, columns: string[]):
  * The valid rows of a table by station key, without exact duplicates. `stationIndex` is `null` when the
  * stations could not be read, and then no station is reported as unknown.
  */
-export function groupRowsByStation<Name extends TableName>(
+export function groupRowsByStation<Name extends DetailTableName>(
   { source, records }: RecordSet,
   tableName: Name,
   stationIndex: StationIndex | null,
   log: ProblemLog,
 ): Map<string, RowOf<Name>[]> {
   const { uniqueColumns } = getTable(tableName);
-  const rowsByStation = new Map<string, RowOf<Name>[]>();
+  const rows: (RowOf<Name> & { stationId: string })[] = [];
   const earlierByKey = new Map<string, { rowNumber: number; content: string }>();
 
   for (const record of records) {
@@ -63,7 +64,7 @@ export function groupRowsByStation<Name extends TableName>(
       const message = `Unknown station ${quoteText(cells.stationId)}. Use an id from the stations table.`;
       log.addProblem({ source, rowNumber, column: 'stationId', message });
     }
-    const { validValues, row } = parseRecord(record, tableName, log, station?.country);
+    const { validValues, row } = parseRecord(record, tableName, log, station?.validValues);
 
     const content = JSON.stringify({ ...validValues, stationId: stationKey });
     const key = uniqueColumns ? getRecordKey(record, uniqueColumns) : content;
@@ -75,12 +76,9 @@ export function groupRowsByStation<Name extends TableName>(
     }
     if (earlier) continue;
     earlierByKey.set(key, { rowNumber, content });
-
-    const stationRows = rowsByStation.get(stationKey) ?? [];
-    if (row) stationRows.push(row);
-    rowsByStation.set(stationKey, stationRows);
+    if (row) rows.push({ ...row, stationId: stationKey });
   }
-  return rowsByStation;
+  return groupBy(rows, (row) => row.stationId);
 }
 
 export function checkContactRoles(

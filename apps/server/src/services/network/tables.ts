@@ -2,7 +2,14 @@
 import { TEXT_LIMITS } from '@planeside/domain/prearrival';
 import { allowBlankCell, allowPlaceholder, type CellParser } from './cells/cellParser';
 import { parseCountry, parseIata, parseIcao, parseRunwayEnd, parseTimeZone } from './cells/codes';
-import { parseFeet, parseFrequencyMhz, parseLatitude, parseLongitude } from './cells/numbers';
+import {
+  parseFeet,
+  parseFrequencyMhz,
+  parseLatitude,
+  parseLongitude,
+  parseRunwayLatitude,
+  parseRunwayLongitude,
+} from './cells/numbers';
 import { parseClosingTime, parseOpeningTime } from './cells/openingTimes';
 import { parsePhone } from './cells/phone';
 import {
@@ -15,7 +22,7 @@ import {
 } from './cells/text';
 import { parseWeekdays } from './cells/weekdays';
 
-export interface Table<Row = Record<string, unknown>> {
+interface Table<Row = Record<string, unknown>> {
   columns: { [Column in keyof Row]: CellParser<Row[Column]> };
   /** Columns that the header may omit. */
   optionalColumns?: string[];
@@ -24,9 +31,11 @@ export interface Table<Row = Record<string, unknown>> {
   isRequired?: boolean;
 }
 
+export const MAX_CELL_LENGTH = 2000;
+
 const parseName = createLineParser(200);
 const parseCategory = createLineParser(80);
-const parseParagraph = allowBlankCell(createTextParser(2000));
+const parseParagraph = allowBlankCell(createTextParser(MAX_CELL_LENGTH));
 
 export const TABLES = {
   stations: {
@@ -85,11 +94,11 @@ export const TABLES = {
     columns: {
       stationId: parseStationId,
       end1: parseRunwayEnd,
-      lat1: parseLatitude,
-      lng1: parseLongitude,
+      lat1: parseRunwayLatitude,
+      lng1: parseRunwayLongitude,
       end2: parseRunwayEnd,
-      lat2: parseLatitude,
-      lng2: parseLongitude,
+      lat2: parseRunwayLatitude,
+      lng2: parseRunwayLongitude,
       lengthFt: parseFeet,
       widthFt: parseFeet,
       surface: allowBlankCell(parseCategory),
@@ -109,6 +118,7 @@ export const TABLES = {
 } satisfies Record<string, Table>;
 
 export type TableName = keyof typeof TABLES;
+export type DetailTableName = Exclude<TableName, 'stations'>;
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 
 export type RowOf<Name extends TableName> = (typeof TABLES)[Name] extends Table<infer Row> ? Row : never;

@@ -6,11 +6,14 @@ export class CellError extends Error {
   override readonly name = 'CellError';
 }
 
+/** The cell cannot be checked until a problem that is already reported, in its station's row, is corrected. */
+export class DeferredCellError extends CellError {}
+
 export interface RowContext {
   /** The text of every cell of the row, by column name. */
   cells: Readonly<Record<string, string>>;
-  /** The country of the row's station, when it is known. */
-  country?: string;
+  /** Whichever of these values the row's station has validly. */
+  station?: { country?: string; lat?: number; lng?: number };
 }
 
 /** Receives trimmed text, which is empty for a blank cell. Throws `CellError` for an invalid one. */

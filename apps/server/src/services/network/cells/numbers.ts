@@ -1,8 +1,10 @@
 /** Cells that hold coordinates, frequencies and lengths, with a decimal point or a decimal comma. */
-import { CellError } from './cellParser';
+import { getDistanceM, type Coordinates } from '@planeside/domain/geo';
+import { CellError, type RowContext } from './cellParser';
 
 const FREQUENCY_RANGE_KHZ = { min: 118_000, max: 136_975 };
 const MAX_RUNWAY_DIMENSION_FT = 30_000;
+const MAX_RUNWAY_DISTANCE_KM = 100;
 
 /** `NaN` for anything but a plain decimal number, which then fails every range check. */
 export function toDecimal(text: string): number {
@@ -30,6 +32,30 @@ export function parseLatitude(text: string): number {
 
 export function parseLongitude(text: string): number {
   return parseDegrees(text, 180, ['E', 'W']);
+}
+
+/** A lost minus sign or another airport's row would otherwise be drawn as this airport's diagram. */
+function rejectDistantPosition(
+  position: Partial<Coordinates>,
+  { station: { lat, lng } = {} }: RowContext,
+): void {
+  if (lat === undefined || lng === undefined) return;
+  const distanceKm = Math.round(getDistanceM({ lat, lng }, { lat, lng, ...position }) / 1000);
+  if (distanceKm > MAX_RUNWAY_DISTANCE_KM) {
+    throw new CellError(`This is ${distanceKm} km from the station at ${lat}, ${lng}. Check both positions.`);
+  }
+}
+
+export function parseRunwayLatitude(text: string, context: RowContext): number {
+  const lat = parseLatitude(text);
+  rejectDistantPosition({ lat }, context);
+  return lat;
+}
+
+export function parseRunwayLongitude(text: string, context: RowContext): number {
+  const lng = parseLongitude(text);
+  rejectDistantPosition({ lng }, context);
+  return lng;
 }
 
 /** No channel name ends in 20 or 70 kHz, so 127.87 can only be the short form of 127.875. */

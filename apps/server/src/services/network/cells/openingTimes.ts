@@ -19,8 +19,6 @@ function parseClockMinutes(text: string): number {
   const compactText = text.toLowerCase().replaceAll(' ', '');
   if (/^(12)?midnight$/.test(compactText)) return 0;
   if (/^(12)?noon$/.test(compactText)) return MINUTES_PER_DAY / 2;
-  // 0030 without its leading zeros.
-  if (/^(2[5-9]|[3-5]\d)$/.test(compactText)) return Number(compactText);
 
   const { hour, minute = '0', period } = CLOCK_TIME.exec(compactText)?.groups ?? {};
   if (period && Number(hour) > 12) throw new CellError(INVALID_TIME_MESSAGE);
@@ -37,8 +35,8 @@ function areDayFractions(texts: string[]): boolean {
   return numbers.every((number) => number >= 0 && number <= 1) && !numbers.every(Number.isInteger);
 }
 
-function isBareHour(text: string, maxHour: number): boolean {
-  return /^[1-9]\d?$/.test(text) && Number(text) <= maxHour;
+function isBareNumber(text: string, max: number): boolean {
+  return /^[1-9]\d?$/.test(text) && Number(text) <= max;
 }
 
 function createAmbiguityError(firstMinute: number, secondMinute: number): CellError {
@@ -50,7 +48,9 @@ function createAmbiguityError(firstMinute: number, secondMinute: number): CellEr
 /** `otherText` is the row's other time, whose notation shows how to read a bare number. */
 function parseTime(text: string, otherText: string): string {
   if (areDayFractions([text, otherText])) return formatMinutes(toDecimal(text) * MINUTES_PER_DAY);
-  if (isBareHour(text, 24) && /^\d{3,4}$/.test(otherText)) {
+  // Beside a time such as 600, "30" is 0030 without its leading zeros.
+  if (isBareNumber(text, 59) && /^\d{3,4}$/.test(otherText)) {
+    if (Number(text) > 24) return formatMinutes(Number(text));
     throw createAmbiguityError(Number(text), Number(text) * 60);
   }
   return formatMinutes(parseClockMinutes(text));
@@ -62,16 +62,25 @@ export function parseOpeningTime(text: string, { cells: { closes = '' } }: RowCo
   return ALL_DAY.test(text) ? MIDNIGHT : parseTime(text, closes);
 }
 
+function rejectAmbiguousClosingTime(closes: string, opens: string): void {
+  // As fractions of a day, 0 to 1 is 24 hours.
+  if (opens === '0' && closes === '1') throw createAmbiguityError(60, MINUTES_PER_DAY);
+  // "9" to "5" and "9 am" to "5:00" are an office day to one reader and an overnight period to another.
+  const mayBeAfternoon =
+    isBareNumber(closes, 11) || (/am?\.?$|a\.m/i.test(opens) && /^[1-9]:\d\d$/.test(closes));
+  if (mayBeAfternoon && parseInt(opens) >= 1 && parseInt(opens) <= 12) {
+    const minuteOfDay = parseClockMinutes(closes);
+    throw createAmbiguityError(minuteOfDay, minuteOfDay + MINUTES_PER_DAY / 2);
+  }
+}
+
 export function parseClosingTime(text: string, { cells: { opens = '' } }: RowContext): string {
   const wholeDayPattern = [CLOSED, ALL_DAY].find((pattern) => pattern.test(opens));
   if (wholeDayPattern) {
     if (BLANK.test(text) || wholeDayPattern.test(text)) return MIDNIGHT;
     throw new CellError(`Leave it empty when opens is "${opens}".`);
   }
-  // "9" to "5" is an office day to one reader and an overnight period to another.
-  if (isBareHour(text, 11) && Number(text) <= parseInt(opens) && parseInt(opens) <= 12) {
-    throw createAmbiguityError(Number(text) * 60, (Number(text) + 12) * 60);
-  }
+  rejectAmbiguousClosingTime(text, opens);
   const time = parseTime(text, opens);
   // 23:59 stands for the end of the day; kept as typed, it would close the station for a minute.
   return time === '23:59' ? MIDNIGHT : time;

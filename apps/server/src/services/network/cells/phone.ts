@@ -1,8 +1,8 @@
 /** Cells that hold a phone number, in international form or as dialed in the station's country. */
 import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
-import { CellError, type RowContext } from './cellParser';
+import { CellError, DeferredCellError, type RowContext } from './cellParser';
 
-export interface Phone {
+interface Phone {
   /** E.164. */
   number: string;
   extension: string | null;
@@ -27,7 +27,17 @@ function normalizePhoneText(text: string): string {
     .replace(/\(((?:ext|x)[a-z.: ]*\d+)\)$/i, '$1');
 }
 
-export function parsePhone(cellText: string, { country }: RowContext): Phone {
+/** A spreadsheet drops both a leading + and a leading 0, and an area code can start like the country code. */
+function rejectAmbiguousDigits(text: string, phone: PhoneNumber, country: string | undefined): void {
+  if (!/^\d+$/.test(text) || !text.startsWith(phone.countryCallingCode)) return;
+  const withPlus = findValidNumber(`+${text}`)?.number;
+  const withZero = findValidNumber(`0${text}`, country)?.number;
+  if (withPlus && withZero && withPlus !== withZero) {
+    throw new CellError(`This could be ${withPlus} or ${withZero}. Start it with + and the country code.`);
+  }
+}
+
+export function parsePhone(cellText: string, { station }: RowContext): Phone {
   const text = normalizePhoneText(cellText);
   if (/^\d[.,]\d+E\+\d+$/i.test(text)) {
     throw new CellError('The spreadsheet rounded this number. Format the column as text and type it again.');
@@ -35,20 +45,12 @@ export function parsePhone(cellText: string, { country }: RowContext): Phone {
   // Where numbers vary in length, "… 010/11" would pass as one longer number.
   if (/\d{8}\//.test(text.replace(/[^\d/]/g, ''))) throw new CellError('Give one phone number only.');
 
-  const phone = findValidNumber(text, country) ?? findValidNumber(text.replace(/^00/, '+'));
+  const phone = findValidNumber(text, station?.country) ?? findValidNumber(text.replace(/^00/, '+'));
   if (!phone) {
+    if (!station?.country && /^[(\d]/.test(text)) throw new DeferredCellError();
     throw new CellError('This number cannot be dialed. Give one full number, such as +1 201 555 0142.');
   }
-  // A spreadsheet drops both a leading + and a leading 0, and some digits are valid either way.
-  const internationalReading = findValidNumber(`+${text}`);
-  if (
-    internationalReading?.countryCallingCode === phone.countryCallingCode &&
-    internationalReading.number !== phone.number
-  ) {
-    throw new CellError(
-      `This could be ${internationalReading.number} or ${phone.number}. Start it with + and the country code.`,
-    );
-  }
+  rejectAmbiguousDigits(text, phone, station?.country);
   return {
     number: phone.number,
     extension: phone.ext ?? null,

@@ -1,5 +1,5 @@
 /** Turns a sheet's raw rows into records of clean text, keyed by column name. */
-import { quoteText, type ProblemLog } from '../problems';
+import type { ProblemLog } from '../problems';
 import { getColumnNames, getTable, type TableName } from '../tables';
 import { unescapeFormula } from './formulaEscape';
 import { findHeader, type RawCell, type Sheet } from './sheet';
@@ -18,14 +18,17 @@ export interface RecordSet {
   ignoredColumns: string[];
 }
 
+/** East Asian keyboards type codes and numbers in full-width characters. */
+const ASCII_OF_ANY_WIDTH = /^[ -~\uff01-\uff5e]*$/;
+
 function cleanCell(cell: RawCell): string {
   if (cell instanceof Date) return cell.toISOString().slice(0, 10);
   const text = cell
-    .normalize('NFC')
     .replace(/[\u200b\u2060\ufeff]/g, '')
     .replace(/[\u00a0\u2007\u2009\u202f]/g, ' ')
-    .replace(/\r\n?/g, '\n');
-  return unescapeFormula(text.trim());
+    .replace(/\r\n?/g, '\n')
+    .trim();
+  return unescapeFormula(text.normalize(ASCII_OF_ANY_WIDTH.test(text) ? 'NFKC' : 'NFC'));
 }
 
 function findHeaderProblems(columns: (string | undefined)[], tableName: TableName) {
@@ -38,6 +41,20 @@ function findHeaderProblems(columns: (string | undefined)[], tableName: TableNam
     }
     return [];
   });
+}
+
+function hasLeadingSpace(cell: RawCell): boolean {
+  return String(cell).startsWith(' ');
+}
+
+/**
+ * Whether an unquoted separator split a cell and shifted the rest. When only empty cells pass the header's
+ * end, the space in "Apron, Schiphol" tells a split from a harmless trailing separator.
+ */
+function hasSplitCell(row: RawCell[], headerRow: RawCell[]): boolean {
+  if (row.length <= headerRow.length) return false;
+  const hasSurplusText = row.slice(headerRow.length).some((cell) => cleanCell(cell) !== '');
+  return hasSurplusText || (row.some(hasLeadingSpace) && !headerRow.some(hasLeadingSpace));
 }
 
 /** `null` when the sheet or its header is unusable, with the reason in `log`. */
@@ -75,9 +92,8 @@ export function readRecords(
     }
     records.push(record);
 
-    const surplusText = texts.slice(columns.length).find(Boolean);
-    if (surplusText) {
-      const message = `${quoteText(surplusText)} is past the last column. Put quotes around a cell that contains the separator.`;
+    if (hasSplitCell(row, rows[headerIndex] ?? [])) {
+      const message = `The row has ${row.length} cells and the header has ${columns.length}. Put quotes around a cell that contains the separator.`;
       log.addProblem({ source, rowNumber: record.rowNumber, message });
     }
   }

@@ -4,9 +4,9 @@ import path from 'node:path';
 import readXlsxFile from 'read-excel-file/node';
 import { formatMinutes } from '../cells/openingTimes';
 import { InvalidNetworkError } from '../problems';
-import { BYTES_PER_MB, findTableName, type RawCell, type Sheet } from './sheet';
+import { findTableName, type RawCell, type Sheet } from './sheet';
+import { checkWorkbookSize, prepareWorkbook, WorkbookLimitError } from './workbookArchive';
 
-const MAX_WORKBOOK_SIZE_MB = 10;
 /** A time of day is stored as a date at the workbook's epoch, which is in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 /** What spreadsheets keep; further digits are floating-point noise. */
@@ -20,15 +20,18 @@ function toRawCell(value: unknown): RawCell {
   return formatMinutes(value.getTime() / 60_000);
 }
 
+async function readWorksheets(filePath: string) {
+  checkWorkbookSize((await stat(filePath)).size);
+  return readXlsxFile(prepareWorkbook(await readFile(filePath)));
+}
+
 export async function readWorkbook(filePath: string): Promise<Sheet[]> {
   const source = path.basename(filePath);
-  if ((await stat(filePath)).size > MAX_WORKBOOK_SIZE_MB * BYTES_PER_MB) {
-    throw new InvalidNetworkError([
-      { source, message: `The workbook is over the limit of ${MAX_WORKBOOK_SIZE_MB} MB.` },
-    ]);
-  }
-  const worksheets = await readXlsxFile(await readFile(filePath)).catch((error: unknown) => {
-    const message = `Cannot read the workbook (${String(error)}). Save it as .xlsx, without a password.`;
+  const worksheets = await readWorksheets(filePath).catch((error: Error) => {
+    const message =
+      error instanceof WorkbookLimitError
+        ? error.message
+        : `Cannot read the workbook (${error.message}). Save it as .xlsx, without a password.`;
     throw new InvalidNetworkError([{ source, message }]);
   });
   return worksheets.map(({ sheet, data }) => {
