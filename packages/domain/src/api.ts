@@ -26,6 +26,7 @@ export interface AccountApi {
 export interface StationApi {
   /** Resolves to `null` when the network still has the given `etag`. */
   fetchNetwork(etag: string | null): Promise<NetworkSnapshot | null>;
+  fetchStation(stationId: string): Promise<StationDetail>;
   listFavorites(): Promise<Favorite[]>;
   addFavorite(stationId: string): Promise<void>;
   removeFavorite(stationId: string): Promise<void>;

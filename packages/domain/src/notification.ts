@@ -17,8 +17,10 @@ export type InboxMessage = z.infer<typeof notificationSchema>;
 export const inboxPageSchema = createPageSchema(notificationSchema).extend({ unreadCount: z.number() });
 export type InboxPage = z.infer<typeof inboxPageSchema>;
 
+export const MAX_READ_IDS = 500;
+
 /** The body of `POST /notifications/read`. Without `ids`, every message is marked. */
-export const markReadSchema = z.strictObject({ ids: z.array(uuidSchema).max(500).optional() });
+export const markReadSchema = z.strictObject({ ids: z.array(uuidSchema).max(MAX_READ_IDS).optional() });
 
 /** `resync` means that messages may have been missed, so the inbox and trips must be fetched again. */
 export type ChannelMessage = { type: 'notification'; notification: InboxMessage } | { type: 'resync' };

@@ -1,0 +1,33 @@
+/** What a screen shows when its data is missing or could not be refreshed. */
+import { formatTimestamp } from '@planeside/domain/time';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../hooks/useNow';
+import type { FetchState, ResourceState } from '../hooks/useResource';
+import { useConnectionStore } from '../stores/connection';
+import { LoadingCards } from './ui/LoadingCards';
+import { Notice } from './ui/Notice';
+import { StateMessage } from './ui/StateMessage';
+
+/** Stands in for data that the device does not have: a skeleton, or the offline or failed state. */
+export function MissingData({ state, ...skeleton }: { state: FetchState } & ComponentProps<typeof LoadingCards>) {
+  const { t } = useTranslation();
+  if (!state.failure) return <LoadingCards {...skeleton} />;
+  return (
+    <StateMessage
+      drawing={state.failure}
+      title={t(`common.${state.failure}Title`)}
+      text={t(`common.${state.failure}Text`)}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: () => void state.refetch() }}
+    />
+  );
+}
+
+/** Dates cached data while it cannot be refreshed. Renders nothing otherwise. */
+export function AsOfNotice({ state }: { state: ResourceState<unknown> }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isOnline = useConnectionStore((connection) => connection.isOnline);
+  if (state.data === undefined || (isOnline && !state.failure)) return null;
+  return <Notice tone="neutral" icon="history" text={t('common.asOf', { time: formatTimestamp(state.fetchedAt, now) })} />;
+}

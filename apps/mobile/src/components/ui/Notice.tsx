@@ -1,0 +1,34 @@
+/** A tinted line of information, caution or danger. */
+import type { ViewProps } from 'react-native';
+import { usePalette } from '../../hooks/useTheme';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface NoticeProps extends ViewProps {
+  tone: Tone;
+  icon: IconName;
+  text: string;
+  numberOfLines?: number;
+  /** Spans the screen's width with square corners. */
+  isStrip?: boolean;
+}
+
+export function Notice({ tone, icon, text, numberOfLines, isStrip, style, ...props }: NoticeProps) {
+  const frame = {
+    paddingHorizontal: isStrip ? SPACE.lg : SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: isStrip ? 0 : RADIUS.control,
+    backgroundColor: usePalette()[`${tone}Tint`],
+  };
+  return (
+    <Row {...props} align="flex-start" style={[frame, style]}>
+      <Icon name={icon} size={18} color={tone} />
+      <Text variant="label" color={tone} grow numberOfLines={numberOfLines}>
+        {text}
+      </Text>
+    </Row>
+  );
+}

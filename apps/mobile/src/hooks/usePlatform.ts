@@ -1,0 +1,11 @@
+/** Gives components the `Platform` that the entry point handed in. */
+import { createContext, use } from 'react';
+import type { Platform } from '../platform/platform';
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  const platform = use(PlatformContext);
+  if (!platform) throw new Error('usePlatform was called outside PlatformContext');
+  return platform;
+}

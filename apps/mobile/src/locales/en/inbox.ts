@@ -1,0 +1,2 @@
+/** Wording of the inbox and notifications. */
+export const inbox = { channelName: 'Trip updates' };

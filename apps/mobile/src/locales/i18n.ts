@@ -1,0 +1,31 @@
+/** The i18next instance. Keys are type-checked against the English resources. */
+import { createInstance } from 'i18next';
+import { account } from './en/account';
+import { common } from './en/common';
+import { contact } from './en/contact';
+import { delivery } from './en/delivery';
+import { inbox } from './en/inbox';
+import { station } from './en/station';
+import { stations } from './en/stations';
+
+const translation = {
+  // One entry for each file in `en/`.
+  account,
+  common,
+  contact,
+  delivery,
+  inbox,
+  station,
+  stations,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+// With inline resources, initialisation is synchronous. React Native text needs no escaping.
+void i18n.init({ lng: 'en', resources: { en: { translation } }, interpolation: { escapeValue: false } });

@@ -1,0 +1,20 @@
+/** The navigator of the five main tabs. */
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLayoutSize } from '../hooks/useLayoutSize';
+import { StationsScreen } from '../screens/stations/StationsScreen';
+import { HomeTabBar } from './HomeTabBar';
+import type { HomeTabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<HomeTabParams>();
+
+export function HomeTabs() {
+  const { isWide } = useLayoutSize();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <HomeTabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="Stations" getComponent={() => StationsScreen} />
+    </Tabs.Navigator>
+  );
+}

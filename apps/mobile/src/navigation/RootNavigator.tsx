@@ -1,0 +1,65 @@
+/** The root stack. Screens are given by `getComponent`, so each one's code loads when it first opens. */
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use, useMemo } from 'react';
+import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
+import { ColorSchemeContext } from '../hooks/useTheme';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { useSessionStore } from '../stores/session';
+import { PALETTES } from '../theme/palette';
+import { AccountScope } from './AccountScope';
+import { LINKING_OPTIONS, useDeferredDeepLink } from './deepLinks';
+import { HomeTabs } from './HomeTabs';
+import type { RootParams } from './routes';
+import { StationTabs } from './StationTabs';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+function RootStack() {
+  const account = useSessionStore((session) => session.account);
+  const isMotionReduced = useReducedMotionSetting();
+  useDeferredDeepLink(account !== null);
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      layout={({ children }) =>
+        account ? (
+          <AccountScope key={account.token} account={account}>
+            {children}
+          </AccountScope>
+        ) : (
+          <>{children}</>
+        )
+      }
+    >
+      {account ? (
+        <Stack.Group>
+          <Stack.Screen name="Home" getComponent={() => HomeTabs} />
+
+          <Stack.Screen name="Station" getComponent={() => StationTabs} getId={({ params }) => params.stationId} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const scheme = use(ColorSchemeContext);
+  const theme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: PALETTES[scheme].page } };
+  }, [scheme]);
+
+  return (
+    <NavigationContainer theme={theme} linking={LINKING_OPTIONS} documentTitle={{ enabled: false }}>
+      <RootStack />
+    </NavigationContainer>
+  );
+}

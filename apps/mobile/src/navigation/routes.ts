@@ -1,0 +1,55 @@
+/** The names and parameters of every screen. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type HomeTabParams = {
+  Stations: undefined;
+  Favorites: undefined;
+  Trips: undefined;
+  Inbox: undefined;
+  Profile: undefined;
+};
+
+export type StationTabParams = {
+  Overview: undefined;
+  Services: undefined;
+  Airport: undefined;
+  Weather: undefined;
+  Local: undefined;
+};
+
+export type RootParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+
+  Station: { stationId: string } & Partial<NavigatorScreenParams<StationTabParams>>;
+  /** Leads to `PreArrival`, passing `previousLegId` on. */
+  ChooseStation: { previousLegId?: string } | undefined;
+
+  PreArrival: {
+    stationId: string;
+    /** The draft to continue. */
+    draftId?: string;
+    /** A service to tick. */
+    service?: string;
+    /** The trip to copy, for "File again". */
+    templateId?: string;
+    /** The trip that this one follows, for "Next leg". */
+    previousLegId?: string;
+  };
+  Confirmation: { tripId: string };
+  Trip: { tripId: string };
+  EditTrip: { tripId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootParams {}
+  }
+}

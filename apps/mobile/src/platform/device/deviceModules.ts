@@ -1,0 +1,33 @@
+/** The `Platform` of a real phone. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, type NotificationFeedbackType } from 'expo-haptics';
+import { openURL } from 'expo-linking';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Share } from 'react-native';
+import type { Platform } from '../platform';
+import { subscribeToConnectivity } from './connectivity';
+import { datePicker } from './datePicker';
+import { notificationDisplay } from './notificationDisplay';
+import { secureStorage } from './secureStorage';
+
+export function createDeviceModules(apiUrl: string): Omit<Platform, 'createApi' | 'channel'> {
+  return {
+    onConnectivityChange: (handler) => subscribeToConnectivity(apiUrl, handler),
+
+    openDatabase: () => openDatabaseAsync('planeside.db'),
+    preferenceStorage: AsyncStorage,
+    secureStorage,
+
+    notifications: notificationDisplay,
+    datePicker,
+    crashReporter: { recordError: (error, operation) => console.error(operation, error) },
+
+    openUrl: (url) => openURL(url),
+    copyText: (text) => setStringAsync(text),
+    shareText: (message) => Share.share({ message }),
+    playHaptic: (result) => notificationAsync(result as NotificationFeedbackType),
+    generateId: () => randomUUID(),
+  };
+}

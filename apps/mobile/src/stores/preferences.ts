@@ -1,0 +1,32 @@
+/** Settings that belong to this device rather than to an account. */
+import { create } from 'zustand';
+import type { Platform } from '../platform/platform';
+import type { ColorScheme } from '../theme/palette';
+
+const PREFERENCES_KEY = 'preferences';
+
+export interface Preferences {
+  theme: ColorScheme | 'system';
+  rememberMe: boolean;
+  notificationsEnabled: boolean;
+  hasAskedForNotifications: boolean;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  rememberMe: true,
+  notificationsEnabled: true,
+  hasAskedForNotifications: false,
+};
+
+export const usePreferenceStore = create(() => DEFAULT_PREFERENCES);
+
+export async function loadPreferences({ preferenceStorage }: Platform): Promise<void> {
+  const stored = JSON.parse((await preferenceStorage.getItem(PREFERENCES_KEY)) ?? '{}') as Partial<Preferences>;
+  usePreferenceStore.setState({ ...DEFAULT_PREFERENCES, ...stored });
+}
+
+export async function savePreferences({ preferenceStorage }: Platform, changes: Partial<Preferences>): Promise<void> {
+  usePreferenceStore.setState(changes);
+  await preferenceStorage.setItem(PREFERENCES_KEY, JSON.stringify(usePreferenceStore.getState()));
+}
