@@ -20,7 +20,11 @@ export function App({ platform }: { platform: Platform }) {
     <PlatformContext value={platform}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-<ColorSchemeContext value={colorScheme}><StatusBar style="light" /><LaunchGate /><ToastHost /></ColorSchemeContext>
+          <ColorSchemeContext value={colorScheme}>
+            <StatusBar style="light" />
+            <LaunchGate />
+            <ToastHost />
+          </ColorSchemeContext>
         </SafeAreaProvider>
       </I18nextProvider>
     </PlatformContext>

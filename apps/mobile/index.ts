@@ -17,5 +17,7 @@ const platform: Platform = {
   channel: createSocketChannel(apiUrl),
 };
 
-preventAutoHideAsync().catch((error: unknown) => platform.crashReporter.recordError(error, 'hold splash screen'));
+preventAutoHideAsync().catch((error: unknown) =>
+  platform.crashReporter.recordError(error, 'hold splash screen'),
+);
 registerRootComponent(() => createElement(App, { platform }));

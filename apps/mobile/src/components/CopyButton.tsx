@@ -31,5 +31,13 @@ export function CopyButton({ value, label, variant }: CopyButtonProps) {
   const currentLabel = isCopied ? t('common.copied') : (label ?? t('common.copyValue', { value }));
 
   if (label) return <Button variant={variant} icon={icon} label={currentLabel} onPress={copyValue} />;
-  return <IconButton variant="plain" icon={icon} color={isCopied ? 'good' : 'secondary'} label={currentLabel} onPress={copyValue} />;
+  return (
+    <IconButton
+      variant="plain"
+      icon={icon}
+      color={isCopied ? 'good' : 'secondary'}
+      label={currentLabel}
+      onPress={copyValue}
+    />
+  );
 }

@@ -10,7 +10,10 @@ import { Notice } from './ui/Notice';
 import { StateMessage } from './ui/StateMessage';
 
 /** Stands in for data that the device does not have: a skeleton, or the offline or failed state. */
-export function MissingData({ state, ...skeleton }: { state: FetchState } & ComponentProps<typeof LoadingCards>) {
+export function MissingData({
+  state,
+  ...skeleton
+}: { state: FetchState } & ComponentProps<typeof LoadingCards>) {
   const { t } = useTranslation();
   if (!state.failure) return <LoadingCards {...skeleton} />;
   return (
@@ -29,5 +32,11 @@ export function AsOfNotice({ state }: { state: ResourceState<unknown> }) {
   const now = useNow();
   const isOnline = useConnectionStore((connection) => connection.isOnline);
   if (state.data === undefined || (isOnline && !state.failure)) return null;
-  return <Notice tone="neutral" icon="history" text={t('common.asOf', { time: formatTimestamp(state.fetchedAt, now) })} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon="history"
+      text={t('common.asOf', { time: formatTimestamp(state.fetchedAt, now) })}
+    />
+  );
 }

@@ -6,5 +6,10 @@ import { StatusChip } from './ui/Chip';
 export function OpeningChip({ status }: { status: OpeningStatus | null }) {
   const { t } = useTranslation();
   if (!status) return null;
-  return <StatusChip tone={status.isOpen ? 'good' : 'danger'} label={t(status.isOpen ? 'station.open' : 'station.closed')} />;
+  return (
+    <StatusChip
+      tone={status.isOpen ? 'good' : 'danger'}
+      label={t(status.isOpen ? 'station.open' : 'station.closed')}
+    />
+  );
 }

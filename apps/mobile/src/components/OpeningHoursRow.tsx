@@ -19,5 +19,12 @@ export function OpeningHoursRow({ station }: { station: StationDetail }) {
     return t(status.isOpen ? 'station.closesIn' : 'station.opensIn', { duration });
   }
 
-  return <ListRow icon="schedule" title={station.hours} detail={describeNextChange()} accessory={<OpeningChip status={status} />} />;
+  return (
+    <ListRow
+      icon="schedule"
+      title={station.hours}
+      detail={describeNextChange()}
+      accessory={<OpeningChip status={status} />}
+    />
+  );
 }

@@ -15,10 +15,20 @@ function OfflineStrip() {
   const { t } = useTranslation();
   const count = useUnsentTrips().filter((view) => !view.delivery?.refusal).length;
   const text = count > 0 ? t('common.offlineWithUnsent', { count }) : t('common.offline');
-  return <Notice isStrip aria-live="polite" tone="caution" icon="cloud-off" text={text} style={useGutters()} />;
+  return (
+    <Notice isStrip aria-live="polite" tone="caution" icon="cloud-off" text={text} style={useGutters()} />
+  );
 }
 
-export function Screen({ header, footer, children }: { header: ReactNode; footer?: ReactNode; children: ReactNode }) {
+export function Screen({
+  header,
+  footer,
+  children,
+}: {
+  header: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   const gutters = useGutters();
   const { bottom } = useSafeAreaInsets();
@@ -39,6 +49,16 @@ export function Screen({ header, footer, children }: { header: ReactNode; footer
 
 const useStyles = createStyleHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
-  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: palette.cardBorder, backgroundColor: palette.card },
-  footerContent: { alignSelf: 'center', width: '100%', maxWidth: FORM_MAX_WIDTH - 2 * SPACE.lg, gap: SPACE.sm },
+  footer: {
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.cardBorder,
+    backgroundColor: palette.card,
+  },
+  footerContent: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: FORM_MAX_WIDTH - 2 * SPACE.lg,
+    gap: SPACE.sm,
+  },
 }));

@@ -36,7 +36,11 @@ export const StationRow = memo(function StationRow({ station, isFavorite, now, o
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <Touchable accessibilityHint={isFavorite ? t('stations.favorite') : undefined} onPress={() => onOpen(station)} style={styles.summary}>
+      <Touchable
+        accessibilityHint={isFavorite ? t('stations.favorite') : undefined}
+        onPress={() => onOpen(station)}
+        style={styles.summary}
+      >
         <IcaoTile icao={station.icao} />
         <Column grow>
           <Text variant="rowTitle" numberOfLines={2}>
@@ -65,7 +69,14 @@ export const StationRow = memo(function StationRow({ station, isFavorite, now, o
 
 const useStyles = createStyleHook((palette) => ({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: SPACE.md, paddingVertical: SPACE.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: SPACE.md,
+    paddingVertical: SPACE.md,
+  },
   tile: {
     minWidth: 50,
     minHeight: 48,

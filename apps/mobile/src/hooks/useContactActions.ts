@@ -38,7 +38,11 @@ export function useContactActions(station: StationDetail, tripView?: TripView) {
   function startMail(address: string = getContact(station, 'service').email): void {
     const { subject, body } = composeContactMail(station, profile, tripView);
     const message = tripView && `${subject}\n\n${body}`;
-    void openLink(platform, buildMailtoUrl(address, subject, body), { kind: 'email', value: address, message });
+    void openLink(platform, buildMailtoUrl(address, subject, body), {
+      kind: 'email',
+      value: address,
+      message,
+    });
   }
 
   return { startCall, startMail };

@@ -26,7 +26,8 @@ export function useFavorites() {
     [savedIds, queuedChanges],
   );
   const setFavorite = useCallback(
-    (stationId: string, isFavorite: boolean) => runAction('set favorite', () => outbox.setFavorite(stationId, isFavorite)),
+    (stationId: string, isFavorite: boolean) =>
+      runAction('set favorite', () => outbox.setFavorite(stationId, isFavorite)),
     [outbox, runAction],
   );
   return { ...fetchState, isLoaded: savedIds !== undefined, favoriteIds, setFavorite };

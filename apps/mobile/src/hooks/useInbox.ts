@@ -6,17 +6,23 @@ import { useStore } from 'zustand';
 import { INBOX_KEY, markRead, mergeNewestPage } from '../services/inbox';
 import { INBOX_QUEUE_ID } from '../services/outbox/outbox';
 import { useAccount } from './useAccount';
-import { useResource } from './useResource';
+import { useResource, type FetchOptions } from './useResource';
 
-export function useInbox(options?: { refetchInterval: number }) {
+export function useInbox(options?: FetchOptions) {
   const { api, cache, outbox } = useAccount();
   const inbox = useResource<InboxPage>(
-    { key: INBOX_KEY, lifetimeMs: 3 * SECOND_MS, fetch: async (cached) => mergeNewestPage(cached, await api.listNotifications()) },
+    {
+      key: INBOX_KEY,
+      lifetimeMs: 3 * SECOND_MS,
+      fetch: async (cached) => mergeNewestPage(cached, await api.listNotifications()),
+    },
     options,
   );
   const queue = useStore(outbox.queues, (queues) => queues.get(INBOX_QUEUE_ID));
   const data = useMemo(() => {
-    const readIds = queue?.flatMap((operation) => (operation.kind === 'markRead' ? operation.messageIds : []));
+    const readIds = queue?.flatMap((operation) =>
+      operation.kind === 'markRead' ? operation.messageIds : [],
+    );
     return inbox.data && readIds ? markRead(inbox.data, readIds) : inbox.data;
   }, [inbox.data, queue]);
 
@@ -32,7 +38,10 @@ export function useInbox(options?: { refetchInterval: number }) {
   async function markAllRead(): Promise<void> {
     if (!data) return;
     // Queued by id, so that a message which arrives before the mark is sent stays unread.
-    const unreadIds = data.items.filter((message) => !message.read).map((message) => message.id).slice(0, MAX_READ_IDS);
+    const unreadIds = data.items
+      .filter((message) => !message.read)
+      .map((message) => message.id)
+      .slice(0, MAX_READ_IDS);
     await outbox.markMessagesRead(unreadIds);
     if (data.unreadCount === unreadIds.length) return;
     await api.markNotificationsRead();

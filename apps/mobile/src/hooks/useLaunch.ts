@@ -24,7 +24,9 @@ export function useLaunch(): boolean {
       loadPreferences(platform).then(() => restoreSession(platform)),
       loadAsync({ ...FONT_ASSETS, ...MaterialIcons.font }),
     ];
-    const reportedTasks = tasks.map((task) => task.catch((error: unknown) => reportFailure(platform, 'launch', error)));
+    const reportedTasks = tasks.map((task) =>
+      task.catch((error: unknown) => reportFailure(platform, 'launch', error)),
+    );
     void Promise.all(reportedTasks).then(() => setReady(true));
   }, [platform]);
 

@@ -3,7 +3,7 @@ import type { NetworkSnapshot } from '@planeside/domain/api';
 import type { StationDetail } from '@planeside/domain/station';
 import { MINUTE_MS } from '@planeside/domain/time';
 import { useAccount } from './useAccount';
-import { useResource, type ResourceState } from './useResource';
+import { useResource, type FetchOptions, type ResourceState } from './useResource';
 
 const NETWORK_LIFETIME_MS = MINUTE_MS;
 const NO_STATIONS: StationDetail[] = [];
@@ -16,7 +16,7 @@ function indexStations(stations: StationDetail[]): ReadonlyMap<string, StationDe
 }
 
 /** `data` lists the stations in name order. */
-export function useNetwork(options?: { refetchInterval: number }) {
+export function useNetwork(options?: FetchOptions) {
   const { api } = useAccount();
   const network = useResource<NetworkSnapshot>(
     {
@@ -41,7 +41,11 @@ export function useStation(stationId: string): ResourceState<StationDetail> {
   const listedStation = network.stationById.get(stationId);
   const isUnlisted = network.data !== undefined && !listedStation;
   const unlistedStation = useResource(
-    { key: `station:${stationId}`, lifetimeMs: NETWORK_LIFETIME_MS, fetch: () => api.fetchStation(stationId) },
+    {
+      key: `station:${stationId}`,
+      lifetimeMs: NETWORK_LIFETIME_MS,
+      fetch: () => api.fetchStation(stationId),
+    },
     { enabled: isUnlisted },
   );
   return isUnlisted ? unlistedStation : { ...network, data: listedStation };

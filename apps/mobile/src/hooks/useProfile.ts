@@ -8,7 +8,11 @@ const PROFILE_KEY = 'profile';
 
 export function useProfile() {
   const { api, cache } = useAccount();
-  const profile = useResource({ key: PROFILE_KEY, lifetimeMs: 30 * SECOND_MS, fetch: () => api.fetchProfile() });
+  const profile = useResource({
+    key: PROFILE_KEY,
+    lifetimeMs: 30 * SECOND_MS,
+    fetch: () => api.fetchProfile(),
+  });
 
   /** Needs a connection. Rejects with `version_conflict` when `update.version` is out of date. */
   async function saveProfile(update: ProfileUpdate): Promise<void> {

@@ -12,7 +12,11 @@ export function useReducedMotionTracking(): void {
   const platform = usePlatform();
   useEffect(() => {
     const setReduced = (isReduced: boolean) => useReducedMotionSetting.setState(isReduced);
-    runInBackground(platform, 'read motion setting', AccessibilityInfo.isReduceMotionEnabled().then(setReduced));
+    runInBackground(
+      platform,
+      'read motion setting',
+      AccessibilityInfo.isReduceMotionEnabled().then(setReduced),
+    );
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
     return () => subscription.remove();
   }, [platform]);

@@ -18,6 +18,12 @@ export interface ResourceState<Data> extends FetchState {
   fetchedAt: number;
 }
 
+export interface FetchOptions {
+  enabled?: boolean;
+  refetchInterval?: number;
+  refetchOnMount?: 'always';
+}
+
 export function classifyFailure(error: Error | null): FetchState['failure'] {
   if (!error) return null;
   return error instanceof ConnectionError ? 'offline' : 'failed';
@@ -25,10 +31,13 @@ export function classifyFailure(error: Error | null): FetchState['failure'] {
 
 export function useResource<Data extends object>(
   resource: CachedResource<Data>,
-  options: { enabled?: boolean; refetchInterval?: number } = {},
+  options: FetchOptions = {},
 ): ResourceState<Data> {
   const { cache } = useAccount();
   const clockOffsetMs = useConnectionStore((connection) => connection.clockOffsetMs);
-  const { data, dataUpdatedAt, error, refetch } = useQuery({ ...cache.getQueryOptions(resource), ...options });
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
+    ...cache.getQueryOptions(resource),
+    ...options,
+  });
   return { data, fetchedAt: dataUpdatedAt + clockOffsetMs, failure: classifyFailure(error), refetch };
 }

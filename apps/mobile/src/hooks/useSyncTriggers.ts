@@ -15,7 +15,7 @@ export function useSyncTriggers(): void {
   const isOnline = useConnectionStore((connection) => connection.isOnline);
 
   // Stations outside the US answer without a live message. Offline, the poll doubles as a probe.
-  useUpcomingTripsSync({ refetchInterval: (isOnline ? 30 : 5) * SECOND_MS });
+  useUpcomingTripsSync({ refetchOnMount: 'always', refetchInterval: (isOnline ? 30 : 5) * SECOND_MS });
   useNetwork({ refetchInterval: 5 * MINUTE_MS });
   // Fetched ahead, so that the form is filled in even when it is first opened offline.
   useProfile();
@@ -28,7 +28,9 @@ export function useSyncTriggers(): void {
   }, [isOnline, outbox]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   }, []);
 }

@@ -19,7 +19,9 @@ export function usePalette(): Palette {
 }
 
 /** Returns a hook that gives the style sheet for the active scheme, built once per scheme. */
-export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(buildStyles: (palette: Palette) => Styles) {
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (palette: Palette) => Styles,
+) {
   const stylesByScheme: Partial<Record<ColorScheme, Styles>> = {};
   return function useStyles(): Styles {
     const scheme = use(ColorSchemeContext);

@@ -9,13 +9,13 @@ import { mergeTrips, refreshTrip, refreshUpcomingTrips } from '../services/tripR
 import { getServerNow } from '../stores/connection';
 import { useAccount } from './useAccount';
 import { useNow } from './useNow';
-import { classifyFailure, useResource } from './useResource';
+import { classifyFailure, useResource, type FetchOptions } from './useResource';
 
 export const UPCOMING_TRIPS_KEY = 'upcoming-trips';
 const TRIPS_LIFETIME_MS = 3 * SECOND_MS;
 
 /** Keeps upcoming trips current. `data` is defined once they have been fetched at least once. */
-export function useUpcomingTripsSync(options?: { refetchInterval: number }) {
+export function useUpcomingTripsSync(options?: FetchOptions) {
   const { api, trips } = useAccount();
   async function fetch() {
     await refreshUpcomingTrips(trips, api, getServerNow());
@@ -44,7 +44,13 @@ export function usePastTripsSync({ enabled }: { enabled: boolean }) {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
   }
   const isComplete = query.isSuccess && !query.hasNextPage;
-  return { failure: classifyFailure(query.error), refetch: query.refetch, isComplete, isFetching: query.isFetching, loadMore };
+  return {
+    failure: classifyFailure(query.error),
+    refetch: query.refetch,
+    isComplete,
+    isFetching: query.isFetching,
+    loadMore,
+  };
 }
 
 /** Upcoming trips, earliest first, and past trips, latest first. A trip with something unsent is upcoming. */
@@ -66,7 +72,10 @@ export function useUnsentTrips(): TripView[] {
   const { userId, trips, outbox } = useAccount();
   const serverTrips = useStore(trips.state);
   const queues = useStore(outbox.queues);
-  return useMemo(() => listTripViews(userId, serverTrips, queues, queues.keys()), [userId, serverTrips, queues]);
+  return useMemo(
+    () => listTripViews(userId, serverTrips, queues, queues.keys()),
+    [userId, serverTrips, queues],
+  );
 }
 
 export function useTripView(tripId: string): TripView | undefined {

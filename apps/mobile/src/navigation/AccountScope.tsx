@@ -6,27 +6,30 @@ import { AccountContext } from '../hooks/useAccount';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import type { Account } from '../services/account';
 
-// Long enough for the first screen to be drawn before the background work loads its modules.
-const BACKGROUND_START_DELAY_MS = 300;
+const DEFERRED_WORK_DELAY_MS = 300;
 
-function BackgroundWork() {
-  useSyncTriggers();
+/** Work that can wait until the first screen is drawn. */
+function DeferredWork() {
   return null;
 }
 
-export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {
-  const [isBackgroundStarted, setBackgroundStarted] = useState(false);
+function BackgroundWork() {
+  const [isDelayOver, setDelayOver] = useState(false);
+  useSyncTriggers();
   useEffect(() => {
-    const timer = setTimeout(() => setBackgroundStarted(true), BACKGROUND_START_DELAY_MS);
+    const timer = setTimeout(() => setDelayOver(true), DEFERRED_WORK_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+  return isDelayOver && <DeferredWork />;
+}
 
+export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.cache.queryClient}>
         {children}
         <ContactSheet />
-        {isBackgroundStarted && <BackgroundWork />}
+        <BackgroundWork />
       </QueryClientProvider>
     </AccountContext>
   );

@@ -27,7 +27,10 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isWide } = useLayoutSize();
   const unreadCount = useInbox().data?.unreadCount ?? 0;
   const frameStyle = isWide
-    ? [styles.rail, { paddingTop: insets.top + SPACE.md, paddingLeft: insets.left, paddingBottom: insets.bottom }]
+    ? [
+        styles.rail,
+        { paddingTop: insets.top + SPACE.md, paddingLeft: insets.left, paddingBottom: insets.bottom },
+      ]
     : [styles.bar, { paddingBottom: insets.bottom }];
 
   return (
@@ -59,7 +62,13 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
                   </View>
                 )}
               </View>
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+              <Text
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -73,10 +82,22 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createStyleHook((palette) => ({
   bar: { borderTopWidth: 1, borderColor: palette.cardBorder, backgroundColor: palette.card },
   barTabs: { flexDirection: 'row', paddingVertical: 6 },
-  rail: { alignItems: 'center', gap: SPACE.sm, borderRightWidth: 1, borderColor: palette.cardBorder, backgroundColor: palette.card },
+  rail: {
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderRightWidth: 1,
+    borderColor: palette.cardBorder,
+    backgroundColor: palette.card,
+  },
   railTabs: { flex: 1, width: 84, maxHeight: 380 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  iconBox: { width: 36, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  iconBox: {
+    width: 36,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
   selectedIconBox: { backgroundColor: palette.actionTint },
   label: { fontSize: 11 },
   badge: {

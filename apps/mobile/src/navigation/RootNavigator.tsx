@@ -38,7 +38,11 @@ function RootStack() {
         <Stack.Group>
           <Stack.Screen name="Home" getComponent={() => HomeTabs} />
 
-          <Stack.Screen name="Station" getComponent={() => StationTabs} getId={({ params }) => params.stationId} />
+          <Stack.Screen
+            name="Station"
+            getComponent={() => StationTabs}
+            getId={({ params }) => params.stationId}
+          />
         </Stack.Group>
       ) : (
         <Stack.Group>

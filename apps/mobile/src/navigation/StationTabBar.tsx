@@ -14,7 +14,13 @@ export function StationTabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.tabs}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.tabs}
+      >
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           return (

@@ -1,5 +1,10 @@
 /** Maps links such as `planeside://trips/<id>` to screens, and keeps one that arrives while signed out. */
-import { getActionFromState, getStateFromPath, useNavigation, type LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  useNavigation,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 import { usePlatform } from '../hooks/usePlatform';
@@ -11,15 +16,19 @@ const SIGNED_OUT_PATHS = {
   SignUp: 'sign-up',
 };
 
+const STATION_CONFIG = {
+  path: 'stations/:stationId',
+  screens: { Overview: '', Services: 'services', Airport: 'airport', Weather: 'weather', Local: 'local' },
+};
+
 const SIGNED_IN_CONFIG: NonNullable<LinkingOptions<RootParams>['config']> = {
   initialRouteName: 'Home',
   screens: {
-    Home: { screens: { Stations: '', Favorites: 'favorites', Trips: 'trips', Inbox: 'inbox', Profile: 'profile' } },
-
-    Station: {
-      path: 'stations/:stationId',
-      screens: { Overview: '', Services: 'services', Airport: 'airport', Weather: 'weather', Local: 'local' },
+    Home: {
+      screens: { Stations: '', Favorites: 'favorites', Trips: 'trips', Inbox: 'inbox', Profile: 'profile' },
     },
+
+    Station: STATION_CONFIG,
     ChooseStation: 'pre-arrival',
 
     PreArrival: 'pre-arrival/:stationId',

@@ -24,7 +24,7 @@ export type RootParams = {
 
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
 
-  Station: { stationId: string } & Partial<NavigatorScreenParams<StationTabParams>>;
+  Station: { stationId: string; screen?: keyof StationTabParams };
   /** Leads to `PreArrival`, passing `previousLegId` on. */
   ChooseStation: { previousLegId?: string } | undefined;
 

@@ -11,6 +11,7 @@ import type { FavoriteOperation, MarkReadOperation, Operation } from './outbox/o
 import { createOutbox } from './outbox/outbox';
 import { loadRecordStore } from './recordStore';
 import { loadResponseCache } from './responseCache';
+import { pruneOldTrips } from './tripReplica';
 
 interface AccountOptions {
   platform: Pick<Platform, 'openDatabase' | 'crashReporter' | 'generateId'>;
@@ -45,7 +46,11 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
   const generateId = () => platform.generateId();
   const outbox = createOutbox({ api, trips, queues, signal, getNow, generateId, onAccepted, onError });
   outbox.sendNow();
-  runInBackground(platform, 'prune trips', pruneOldTrips(trips, getNow(), (tripId) => queues.get(tripId) !== undefined));
+  runInBackground(
+    platform,
+    'prune trips',
+    pruneOldTrips(trips, getNow(), (tripId) => queues.get(tripId) !== undefined),
+  );
 
   return {
     userId,

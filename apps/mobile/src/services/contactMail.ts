@@ -10,7 +10,12 @@ function composeSubject(station: Station, tripView: TripView | undefined): strin
   const names = { station: station.name, icao: station.icao };
   if (!tripView) return i18n.t('contact.mail.stationSubject', names);
   const { tailNumber, etaUtc, reference } = tripView.trip;
-  return i18n.t('contact.mail.tripSubject', { ...names, tail: tailNumber, eta: formatDayZulu(etaUtc), reference });
+  return i18n.t('contact.mail.tripSubject', {
+    ...names,
+    tail: tailNumber,
+    eta: formatDayZulu(etaUtc),
+    reference,
+  });
 }
 
 /** Spells out whatever the station has not received. Otherwise the user writes the message. */
@@ -18,9 +23,12 @@ function composeMessage(station: Station, tripView: TripView | undefined): strin
   if (!tripView?.delivery) return '';
   const { trip, delivery } = tripView;
   const isRefusedRequest = delivery.refusal && delivery.subject !== 'cancellation';
-  const introduction = i18n.t(isRefusedRequest ? 'contact.mail.refused' : `contact.mail.unsent.${delivery.subject}`, {
-    reference: trip.reference,
-  });
+  const introduction = i18n.t(
+    isRefusedRequest ? 'contact.mail.refused' : `contact.mail.unsent.${delivery.subject}`,
+    {
+      reference: trip.reference,
+    },
+  );
   return `${introduction}\n\n${formatTripText(trip, station)}`;
 }
 

@@ -35,7 +35,10 @@ export function createHttpTransport(baseURL: string, options: ApiOptions) {
     const serverTimeMs = Number(response.headers[SERVER_TIME_HEADER]);
     if (!serverTimeMs) {
       options.onUnreachable();
-      throw new ConnectionError(`response with status ${response.status} is not from the API`, retryAfterSeconds);
+      throw new ConnectionError(
+        `response with status ${response.status} is not from the API`,
+        retryAfterSeconds,
+      );
     }
     // A cacheable response may come from the device's HTTP cache, with the time of its first download.
     if (response.headers['cache-control'] === 'no-store') options.onReachable(serverTimeMs);

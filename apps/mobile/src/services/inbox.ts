@@ -9,7 +9,9 @@ export function mergeNewestPage(cached: InboxPage | undefined, page: InboxPage):
   if (!cached || !page.nextCursor || overlapIndex < 0) return page;
   // With every unread message on the first page, the older ones have been read, perhaps on another device.
   const areOlderRead = page.items.filter((message) => !message.read).length === page.unreadCount;
-  const olderItems = cached.items.slice(overlapIndex + 1).map((message) => ({ ...message, read: message.read || areOlderRead }));
+  const olderItems = cached.items
+    .slice(overlapIndex + 1)
+    .map((message) => ({ ...message, read: message.read || areOlderRead }));
   return { ...page, items: [...page.items, ...olderItems], nextCursor: cached.nextCursor };
 }
 

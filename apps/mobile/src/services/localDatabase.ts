@@ -24,7 +24,8 @@ export async function deleteUserRecords(
   userId: string,
   tableNames: readonly TableName[] = TABLE_NAMES,
 ): Promise<void> {
-  for (const tableName of tableNames) await database.runAsync(`delete from ${tableName} where user_id = ?`, [userId]);
+  for (const tableName of tableNames)
+    await database.runAsync(`delete from ${tableName} where user_id = ?`, [userId]);
 }
 
 /** One user's rows of one table. Each write is a single statement, and so atomic. */
@@ -37,7 +38,8 @@ export interface RecordTable {
 
 export function openRecordTable(database: SqlDatabase, tableName: TableName, userId: string): RecordTable {
   return {
-    readAll: () => database.getAllAsync(`select key, json from ${tableName} where user_id = ? order by rowid`, [userId]),
+    readAll: () =>
+      database.getAllAsync(`select key, json from ${tableName} where user_id = ? order by rowid`, [userId]),
     async write(valueByKey) {
       await database.runAsync(
         `insert or replace into ${tableName} (user_id, key, json) select ?, key, value from json_each(?)`,

@@ -10,7 +10,10 @@ export interface RecordStore<Value> {
    * Replaces each key's record with the result of `getNextValue`: `undefined` removes the record, and
    * the current value leaves it alone. Updates run one at a time, so none works from a stale value.
    */
-  update(keys: string[], getNextValue: (current: Value | undefined, key: string) => Value | undefined): Promise<void>;
+  update(
+    keys: string[],
+    getNextValue: (current: Value | undefined, key: string) => Value | undefined,
+  ): Promise<void>;
 }
 
 /** Once `signal` is aborted, updates are dropped, so a late response cannot restore cleared data. */

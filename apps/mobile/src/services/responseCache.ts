@@ -48,7 +48,11 @@ export async function loadResponseCache({ table, signal, onError }: CacheOptions
   }
 
   function getFetchTime(key: string): number {
-    return queryClient.getQueryState([key])?.dataUpdatedAt ?? readStored<{ time: number }>(getTimeKey(key))?.time ?? 0;
+    return (
+      queryClient.getQueryState([key])?.dataUpdatedAt ??
+      readStored<{ time: number }>(getTimeKey(key))?.time ??
+      0
+    );
   }
 
   async function storeRecords(records: Record<string, object>): Promise<void> {
@@ -79,7 +83,10 @@ export async function loadResponseCache({ table, signal, onError }: CacheOptions
   }
 
   /** Changes cached data after a write, keeping its fetch time. Does nothing when there is no data yet. */
-  async function updateData<Data extends object>(key: string, getNextData: (data: Data) => Data): Promise<void> {
+  async function updateData<Data extends object>(
+    key: string,
+    getNextData: (data: Data) => Data,
+  ): Promise<void> {
     // A request that started before the write would bring the old data back, so it is restarted.
     const wasFetching = queryClient.isFetching({ queryKey: [key] }) > 0;
     await queryClient.cancelQueries({ queryKey: [key] });

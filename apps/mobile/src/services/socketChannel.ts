@@ -31,7 +31,9 @@ export function createSocketChannel(apiUrl: string): NotificationChannel {
     register(token) {
       unregister();
       socket = io(apiUrl, { auth: { token }, transports: ['websocket'], forceNew: true });
-      socket.on('notification', (notification: InboxMessage) => emitMessage({ type: 'notification', notification }));
+      socket.on('notification', (notification: InboxMessage) =>
+        emitMessage({ type: 'notification', notification }),
+      );
       socket.on('connect', () => emitMessage({ type: 'resync' }));
       socket.on('resync', () => emitMessage({ type: 'resync' }));
       socket.on('connect_error', handleLostSocket);

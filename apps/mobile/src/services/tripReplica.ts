@@ -45,7 +45,11 @@ export async function refreshUpcomingTrips(replica: TripReplica, api: TripApi, n
 }
 
 /** Keeps the launch fast. Older trips are fetched again when the user scrolls to them. */
-export function pruneOldTrips(replica: TripReplica, now: number, isInUse: (tripId: string) => boolean): Promise<void> {
+export function pruneOldTrips(
+  replica: TripReplica,
+  now: number,
+  isInUse: (tripId: string) => boolean,
+): Promise<void> {
   const oldTripIds = [...replica.state.getState().values()]
     .filter((trip) => !isTripUpcoming(trip, now))
     .sort((left, right) => Date.parse(right.etaUtc) - Date.parse(left.etaUtc))

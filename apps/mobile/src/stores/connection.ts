@@ -14,7 +14,10 @@ export function recordServerAnswer(serverTimeMs: number): void {
   const measuredOffsetMs = serverTimeMs - Date.now();
   const { clockOffsetMs } = useConnectionStore.getState();
   const hasDrifted = Math.abs(measuredOffsetMs - clockOffsetMs) > CLOCK_TOLERANCE_MS;
-  useConnectionStore.setState({ isOnline: true, clockOffsetMs: hasDrifted ? measuredOffsetMs : clockOffsetMs });
+  useConnectionStore.setState({
+    isOnline: true,
+    clockOffsetMs: hasDrifted ? measuredOffsetMs : clockOffsetMs,
+  });
 }
 
 /** The current time by the server's clock, in epoch milliseconds. */

@@ -13,7 +13,9 @@ export interface UnopenedLink {
 
 type ContactSheetContent = { kind: 'station'; station: StationDetail; tripView?: TripView } | UnopenedLink;
 
-export const useContactSheetStore = create<{ content: ContactSheetContent | null }>(() => ({ content: null }));
+export const useContactSheetStore = create<{ content: ContactSheetContent | null }>(() => ({
+  content: null,
+}));
 
 export function showStationContacts(station: StationDetail, tripView?: TripView): void {
   useContactSheetStore.setState({ content: { kind: 'station', station, tripView } });

@@ -22,11 +22,16 @@ const DEFAULT_PREFERENCES: Preferences = {
 export const usePreferenceStore = create(() => DEFAULT_PREFERENCES);
 
 export async function loadPreferences({ preferenceStorage }: Platform): Promise<void> {
-  const stored = JSON.parse((await preferenceStorage.getItem(PREFERENCES_KEY)) ?? '{}') as Partial<Preferences>;
+  const stored = JSON.parse(
+    (await preferenceStorage.getItem(PREFERENCES_KEY)) ?? '{}',
+  ) as Partial<Preferences>;
   usePreferenceStore.setState({ ...DEFAULT_PREFERENCES, ...stored });
 }
 
-export async function savePreferences({ preferenceStorage }: Platform, changes: Partial<Preferences>): Promise<void> {
+export async function savePreferences(
+  { preferenceStorage }: Platform,
+  changes: Partial<Preferences>,
+): Promise<void> {
   usePreferenceStore.setState(changes);
   await preferenceStorage.setItem(PREFERENCES_KEY, JSON.stringify(usePreferenceStore.getState()));
 }

@@ -38,7 +38,13 @@ export function connectApi(platform: Platform, token?: string): PlanesideApi {
 }
 
 async function activateSession(platform: Platform, { token, userId }: StoredSession): Promise<void> {
-  const account = await openAccount({ platform, userId, token, api: connectApi(platform, token), getNow: getServerNow });
+  const account = await openAccount({
+    platform,
+    userId,
+    token,
+    api: connectApi(platform, token),
+    getNow: getServerNow,
+  });
   useSessionStore.getState().account?.close();
   useSessionStore.setState({ account, hasExpired: false });
 }

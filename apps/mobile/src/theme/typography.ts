@@ -31,7 +31,11 @@ export const TEXT_STYLES = {
   detail: createTextStyle('Inter_400Regular', 13, 18),
   label: createTextStyle('Inter_600SemiBold', 13, 18),
   caption: createTextStyle('Inter_600SemiBold', 12, 16),
-  cardHeading: { ...createTextStyle('Inter_600SemiBold', 12, 16), letterSpacing: 0.5, textTransform: 'uppercase' },
+  cardHeading: {
+    ...createTextStyle('Inter_600SemiBold', 12, 16),
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
   codeLarge: createTextStyle('JetBrainsMono_700Bold', 24, 30),
   codeMedium: createTextStyle('JetBrainsMono_700Bold', 18, 24),
   code: createTextStyle('JetBrainsMono_700Bold', 15, 21),

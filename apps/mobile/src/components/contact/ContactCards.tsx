@@ -32,7 +32,14 @@ function ContactLine({ kind, value, spokenLabel, onPress }: ContactLineProps) {
         </Text>
         <CopyButton value={value} />
       </Row>
-      <Button variant="tint" icon={kind} label={t(`contact.${kind}`)} aria-label={spokenLabel} onPress={onPress} style={styles.button} />
+      <Button
+        variant="tint"
+        icon={kind}
+        label={t(`contact.${kind}`)}
+        aria-label={spokenLabel}
+        onPress={onPress}
+        style={styles.button}
+      />
     </Row>
   );
 }
@@ -42,14 +49,27 @@ export function ContactCards({ station, tripView }: { station: StationDetail; tr
   const { startCall, startMail } = useContactActions(station, tripView);
   const isClosed = getOpeningStatus(station, useNow())?.isOpen === false;
   const contacts = [getContact(station, 'service'), getContact(station, 'sales')];
-  const getNames = ({ role }: Contact) => ({ station: station.name, role: t(`contact.role.${role}`).toLowerCase() });
+  const getNames = ({ role }: Contact) => ({
+    station: station.name,
+    role: t(`contact.role.${role}`).toLowerCase(),
+  });
 
   const mainCards = contacts.map((contact) => {
     const number = getMainNumber(contact);
     return (
       <Card key={contact.role} title={t(`contact.role.${contact.role}`)} style={styles.card}>
-        <ContactLine kind="call" value={number.display} spokenLabel={t('contact.callLabel', getNames(contact))} onPress={() => startCall(number)} />
-        <ContactLine kind="email" value={contact.email} spokenLabel={t('contact.emailLabel', getNames(contact))} onPress={() => startMail(contact.email)} />
+        <ContactLine
+          kind="call"
+          value={number.display}
+          spokenLabel={t('contact.callLabel', getNames(contact))}
+          onPress={() => startCall(number)}
+        />
+        <ContactLine
+          kind="email"
+          value={contact.email}
+          spokenLabel={t('contact.emailLabel', getNames(contact))}
+          onPress={() => startMail(contact.email)}
+        />
       </Card>
     );
   });
@@ -58,8 +78,18 @@ export function ContactCards({ station, tripView }: { station: StationDetail; tr
     const number = getAfterHoursNumber(contact);
     if (!number) return null;
     return (
-      <Card key={contact.role} title={t(`contact.afterHours.${contact.role}`)} accessory={<Icon name="bedtime" size={16} color="secondary" />} style={styles.card}>
-        <ContactLine kind="call" value={number.display} spokenLabel={t('contact.callAfterHoursLabel', getNames(contact))} onPress={() => startCall(number)} />
+      <Card
+        key={contact.role}
+        title={t(`contact.afterHours.${contact.role}`)}
+        accessory={<Icon name="bedtime" size={16} color="secondary" />}
+        style={styles.card}
+      >
+        <ContactLine
+          kind="call"
+          value={number.display}
+          spokenLabel={t('contact.callAfterHoursLabel', getNames(contact))}
+          onPress={() => startCall(number)}
+        />
       </Card>
     );
   });

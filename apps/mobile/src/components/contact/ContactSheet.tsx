@@ -20,7 +20,9 @@ function UnopenedLinkDetails({ kind, value, message }: UnopenedLink) {
         </Text>
       </Card>
       <CopyButton value={value} label={t('common.copy')} />
-      {message !== undefined && <CopyButton value={message} label={t('contact.copyMessage')} variant="tint" />}
+      {message !== undefined && (
+        <CopyButton value={message} label={t('contact.copyMessage')} variant="tint" />
+      )}
     </>
   );
 }

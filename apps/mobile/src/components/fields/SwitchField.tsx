@@ -44,7 +44,13 @@ export function SwitchField({ label, detail, value, onChange, disabled, isSwitch
 }
 
 const useStyles = createStyleHook((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.md, minHeight: MIN_TARGET_SIZE },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    minHeight: MIN_TARGET_SIZE,
+  },
   switchFirstRow: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   labels: { flexShrink: 1 },
   track: { width: 46, padding: 3, borderRadius: RADIUS.round, backgroundColor: palette.fieldBorder },

@@ -22,7 +22,17 @@ interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style' |
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' } as const;
 
-export function TextField({ label, error, hint, icon, accessory, isCode, hidesErrorText, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  icon,
+  accessory,
+  isCode,
+  hidesErrorText,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
@@ -46,7 +56,11 @@ export function TextField({ label, error, hint, icon, accessory, isCode, hidesEr
           {...inputProps}
           onFocus={() => setFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, isCode && (inputProps.value ? styles.code : styles.emptyCode), inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            isCode && (inputProps.value ? styles.code : styles.emptyCode),
+            inputProps.multiline && styles.multiline,
+          ]}
         />
         {accessory}
       </View>

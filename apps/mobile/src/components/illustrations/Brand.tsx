@@ -20,7 +20,13 @@ const CENTERLINE = 'M210 -200V190C210 285 70 275 40 360';
 export function TaxiwayArt() {
   const palette = usePalette();
   return (
-    <Svg aria-hidden width={270} height={530} viewBox="0 -200 270 530" style={{ position: 'absolute', right: 0, bottom: 0 }}>
+    <Svg
+      aria-hidden
+      width={270}
+      height={530}
+      viewBox="0 -200 270 530"
+      style={{ position: 'absolute', right: 0, bottom: 0 }}
+    >
       <Path d={CENTERLINE} fill="none" stroke={palette.onHeader} strokeOpacity={0.08} strokeWidth={74} />
       <G fill="none" stroke={palette.accent} strokeWidth={2.5}>
         <Path d={CENTERLINE} />

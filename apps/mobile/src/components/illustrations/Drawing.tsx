@@ -12,7 +12,8 @@ const SUBJECTS = {
   },
   star: { outline: 'M80 24l12 25 27 4-20 19 5 27-24-13-24 13 5-27-20-19 27-4z', detail: 'M72 68q8 7 16 0' },
   suitcase: {
-    outline: 'M68 40V26h24v14M58 40h44a8 8 0 0 1 8 8v48a8 8 0 0 1-8 8H58a8 8 0 0 1-8-8V48a8 8 0 0 1 8-8zM62 104v5M98 104v5',
+    outline:
+      'M68 40V26h24v14M58 40h44a8 8 0 0 1 8 8v48a8 8 0 0 1-8 8H58a8 8 0 0 1-8-8V48a8 8 0 0 1 8-8zM62 104v5M98 104v5',
     detail: 'M65 56v32M80 56v32M95 56v32',
   },
   bell: {
@@ -69,7 +70,9 @@ export function Drawing({ name }: { name: DrawingName }): ReactNode {
       <G strokeLinecap="round" strokeLinejoin="round" fill="none">
         <Path d={subject.outline} fill={palette.card} stroke={palette.action} strokeWidth={3} />
         <Path d={subject.detail} stroke={palette.action} strokeOpacity={0.35} strokeWidth={5} />
-        {badge && <Circle cx={114} cy={90} r={21} fill={palette[badge.fill]} stroke={palette.page} strokeWidth={4} />}
+        {badge && (
+          <Circle cx={114} cy={90} r={21} fill={palette[badge.fill]} stroke={palette.page} strokeWidth={4} />
+        )}
         {badge && <Path d={badge.path} stroke={palette[badge.stroke]} strokeWidth={4} />}
       </G>
     </Svg>

@@ -1,5 +1,6 @@
 /** Buttons with a label, and with an icon alone. */
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { createButton } from '@gluestack-ui/core/button/creator';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/useTheme';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import type { ColorRole } from '../../theme/palette';
@@ -17,6 +18,14 @@ const VARIANTS = {
   plain: { background: null, foreground: 'action' },
 } as const satisfies Record<string, { background: ColorRole | null; foreground: ColorRole }>;
 
+/** gluestack supplies `states`; a hardware keyboard's focus shows as an amber ring. */
+function ButtonRoot({ states, style, ...props }: TouchableProps & { states?: { focusVisible: boolean } }) {
+  const focusRing = { outlineStyle: 'solid', outlineWidth: 2, outlineColor: usePalette().star } as const;
+  return <Touchable {...props} style={[style, states?.focusVisible && focusRing]} />;
+}
+
+const ButtonBase = createButton({ Root: ButtonRoot, Text, Icon, Group: View, Spinner: ActivityIndicator });
+
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   onPress: () => void;
@@ -30,7 +39,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isBusy, styl
   const palette = usePalette();
   const { background, foreground } = VARIANTS[variant];
   return (
-    <Touchable
+    <ButtonBase
       {...props}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : () => onPress()}
@@ -47,7 +56,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isBusy, styl
       <Text variant={variant === 'primary' ? 'rowTitle' : 'bodyStrong'} color={foreground} align="center">
         {label}
       </Text>
-    </Touchable>
+    </ButtonBase>
   );
 }
 
@@ -57,11 +66,19 @@ interface IconButtonProps extends Omit<ButtonProps, 'isBusy'> {
 }
 
 /** `label` is what a screen reader says. */
-export function IconButton({ label, onPress, variant = 'tint', icon, color, style, ...props }: IconButtonProps) {
+export function IconButton({
+  label,
+  onPress,
+  variant = 'tint',
+  icon,
+  color,
+  style,
+  ...props
+}: IconButtonProps) {
   const palette = usePalette();
   const { background, foreground } = VARIANTS[variant];
   return (
-    <Touchable
+    <ButtonBase
       {...props}
       aria-label={label}
       onPress={() => onPress()}
@@ -73,7 +90,7 @@ export function IconButton({ label, onPress, variant = 'tint', icon, color, styl
       ]}
     >
       <Icon name={icon} size={variant === 'header' ? 22 : 20} color={color ?? foreground} />
-    </Touchable>
+    </ButtonBase>
   );
 }
 

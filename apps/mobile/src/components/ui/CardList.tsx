@@ -24,14 +24,23 @@ interface CardListProps<Item> {
 
 type ListEntry<Item> = { key: string } & ({ type: 'heading'; title: string } | { type: 'card'; item: Item });
 
-export function CardList<Item>({ sections, getKey, renderItem, columnCount = 1, onRefresh, onEndReached }: CardListProps<Item>) {
+export function CardList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  columnCount = 1,
+  onRefresh,
+  onEndReached,
+}: CardListProps<Item>) {
   const { paddingLeft, paddingRight } = useGutters();
   const { bottom } = useSafeAreaInsets();
   const entries = useMemo(
     () =>
       sections.flatMap(({ title, items }, sectionIndex): ListEntry<Item>[] => {
         const cards = items.map((item) => ({ type: 'card' as const, key: getKey(item), item }));
-        return title && cards.length > 0 ? [{ type: 'heading', key: `heading:${sectionIndex}`, title }, ...cards] : cards;
+        return title && cards.length > 0
+          ? [{ type: 'heading', key: `heading:${sectionIndex}`, title }, ...cards]
+          : cards;
       }),
     [sections, getKey],
   );

@@ -62,10 +62,21 @@ export function StackHeader({ title, code, subtitle, accessory, hasBackButton = 
     <HeaderSurface>
       <Row gap="md" style={{ minHeight: MIN_TARGET_SIZE }}>
         {hasBackButton && (
-          <IconButton variant="header" icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+          <IconButton
+            variant="header"
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
         )}
         <Column grow>
-          <Text role="heading" variant="header" color="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant="header"
+            color="onHeader"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -7,7 +7,15 @@ import type { ColorRole, Tone } from '../../theme/palette';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
-export function Icon({ name, size = 20, color = 'action' }: { name: IconName; size?: number; color?: ColorRole }) {
+export function Icon({
+  name,
+  size = 20,
+  color = 'action',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorRole;
+}) {
   return <MaterialIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }
 
@@ -23,7 +31,16 @@ export function IconTile({ name, tone = 'action', size = MIN_TARGET_SIZE, isRoun
   const backgroundColor = usePalette()[`${tone}Tint`];
   const borderRadius = isRound ? RADIUS.round : RADIUS.control;
   return (
-    <View style={{ width: size, height: size, borderRadius, backgroundColor, alignItems: 'center', justifyContent: 'center' }}>
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius,
+        backgroundColor,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
       <Icon name={name} color={tone} size={Math.max(size / 2, 16)} />
     </View>
   );

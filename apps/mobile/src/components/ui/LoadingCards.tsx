@@ -25,21 +25,31 @@ export function LoadingCards({ cardCount = 4, lineCount = 2, hasTile }: LoadingC
 
   useEffect(() => {
     if (isMotionReduced) return;
-    const fades = [0.5, 1].map((toValue) => Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true }));
+    const fades = [0.5, 1].map((toValue) =>
+      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true }),
+    );
     const pulse = Animated.loop(Animated.sequence(fades));
     pulse.start();
     return () => pulse.stop();
   }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={{ opacity, gap: SPACE.sm }}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={{ opacity, gap: SPACE.sm }}
+    >
       {Array.from({ length: cardCount }, (_, cardIndex) => (
         <Card key={cardIndex}>
           <Row gap="md">
             {hasTile && <View style={styles.tile} />}
             <Column grow gap="md">
               {Array.from({ length: lineCount }, (_, lineIndex) => (
-                <View key={lineIndex} style={[styles.line, { width: LINE_WIDTHS[lineIndex % LINE_WIDTHS.length] }]} />
+                <View
+                  key={lineIndex}
+                  style={[styles.line, { width: LINE_WIDTHS[lineIndex % LINE_WIDTHS.length] }]}
+                />
               ))}
             </Column>
           </Row>

@@ -13,5 +13,12 @@ export function PullToRefresh({ onRefresh, ...props }: { onRefresh: () => Promis
     setRefreshing(true);
     runAction('refresh', () => onRefresh().finally(() => setRefreshing(false)));
   }
-  return <RefreshControl {...props} refreshing={isRefreshing} onRefresh={startRefresh} tintColor={usePalette().secondary} />;
+  return (
+    <RefreshControl
+      {...props}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
+      tintColor={usePalette().secondary}
+    />
+  );
 }

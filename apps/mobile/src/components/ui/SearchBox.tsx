@@ -34,7 +34,13 @@ export function SearchBox({ label, placeholder, value, onChangeText }: SearchBox
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton variant="plain" icon="close" color="secondary" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+        <IconButton
+          variant="plain"
+          icon="close"
+          color="secondary"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </Row>
   );

@@ -1,14 +1,13 @@
 /** The bottom sheet and the confirmation dialog. Each is open for as long as it is mounted. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useReducedMotionSetting } from '../../hooks/useReducedMotionSetting';
 import { createStyleHook } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button, IconButton } from './Button';
-import { ModalLayer } from './ModalLayer';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -25,20 +24,39 @@ export function Sheet({ title, onClose, children, isCentered }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFloating = useLayoutSize().isWide || isCentered;
-  const animationPreset = useReducedMotionSetting() ? 'none' : 'fade';
+  const animationType = useReducedMotionSetting() ? 'none' : 'fade';
   return (
-    <ModalLayer isOpen useRNModal onClose={onClose} animationPreset={animationPreset} style={styles.fill}>
-      <ModalLayer.Backdrop aria-hidden tabIndex={-1} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      animationType={animationType}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.frame, { marginTop: insets.top + SPACE.xl }, isFloating && styles.floatingFrame]}
       >
-        <ModalLayer.Content aria-label={title} style={[styles.panel, isFloating && styles.floatingPanel]}>
+        <View onAccessibilityEscape={onClose} style={[styles.panel, isFloating && styles.floatingPanel]}>
           <Row style={styles.titleRow}>
             <Text role="heading" variant="header" grow>
               {title}
             </Text>
-            <IconButton variant="plain" icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
+            <IconButton
+              variant="plain"
+              icon="close"
+              color="secondary"
+              label={t('common.close')}
+              onPress={onClose}
+            />
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -46,9 +64,9 @@ export function Sheet({ title, onClose, children, isCentered }: SheetProps) {
           >
             {children}
           </ScrollView>
-        </ModalLayer.Content>
+        </View>
       </KeyboardAvoidingView>
-    </ModalLayer>
+    </Modal>
   );
 }
 
@@ -84,7 +102,6 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  fill: { flex: 1 },
   backdrop: { backgroundColor: palette.scrim },
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   floatingFrame: { justifyContent: 'center', margin: SPACE.xl },
@@ -95,8 +112,6 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.page,
     borderWidth: 1,
     borderColor: palette.cardBorder,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   floatingPanel: { alignSelf: 'center', width: '100%', maxWidth: 460, borderRadius: RADIUS.sheet },
   titleRow: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },

@@ -11,10 +11,28 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, grow, style, ...props }: StackProps) {
-  const layout = { gap: gap && SPACE[gap], alignItems: align, justifyContent: justify, flex: grow ? 1 : undefined };
+  const layout = {
+    gap: gap && SPACE[gap],
+    alignItems: align,
+    justifyContent: justify,
+    flex: grow ? 1 : undefined,
+  };
   return <View {...props} style={[layout, style]} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <Column {...props} gap={gap} align={align} style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]} />;
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }) {
+  return (
+    <Column
+      {...props}
+      gap={gap}
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
 }

@@ -15,5 +15,10 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'text', align, grow, style, ...props }: TextProps) {
   const palette = usePalette();
   const layout = grow ? { flex: 1 } : { flexShrink: 1 };
-  return <NativeText {...props} style={[TEXT_STYLES[variant], layout, { color: palette[color], textAlign: align }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[TEXT_STYLES[variant], layout, { color: palette[color], textAlign: align }, style]}
+    />
+  );
 }

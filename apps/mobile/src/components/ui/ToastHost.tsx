@@ -52,7 +52,13 @@ export function ToastHost() {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  frame: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  frame: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     maxWidth: '100%',
     paddingHorizontal: SPACE.lg,
@@ -62,6 +68,11 @@ const useStyles = createStyleHook((palette) => ({
     pointerEvents: 'box-none',
   },
   text: { paddingVertical: SPACE.md, pointerEvents: 'none' },
-  action: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

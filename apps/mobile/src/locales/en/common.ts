@@ -24,6 +24,12 @@ export const common = {
   failedTitle: 'Could not load this',
   failedText: 'Planeside did not get an answer it could use. Try again in a moment.',
   asOf: 'Not up to date. Shown as of {{time}}.',
-  tabs: { Stations: 'Stations', Favorites: 'Favorites', Trips: 'My Trips', Inbox: 'Inbox', Profile: 'Profile' },
+  tabs: {
+    Stations: 'Stations',
+    Favorites: 'Favorites',
+    Trips: 'My Trips',
+    Inbox: 'Inbox',
+    Profile: 'Profile',
+  },
   unreadTab: '{{label}}, {{count}} unread',
 };

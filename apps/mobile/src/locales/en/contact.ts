@@ -18,8 +18,10 @@ export const contact = {
     tripSubject: '{{station}} ({{icao}}) · {{tail}} · ETA {{eta}} · Ref {{reference}}',
     greeting: 'Hello {{station}},',
     unsent: {
-      request: 'Planeside has not been able to send this request yet. The same request will follow from the app with reference {{reference}}; please treat the two as one.',
-      amendment: 'Planeside has not been able to send my changes to request {{reference}} yet. The request should read as below; the same changes will follow from the app.',
+      request:
+        'Planeside has not been able to send this request yet. The same request will follow from the app with reference {{reference}}; please treat the two as one.',
+      amendment:
+        'Planeside has not been able to send my changes to request {{reference}} yet. The request should read as below; the same changes will follow from the app.',
       cancellation: 'I would like to cancel request {{reference}}, shown below.',
     },
     refused: 'Planeside could not deliver the request below, with reference {{reference}}. Can you help?',

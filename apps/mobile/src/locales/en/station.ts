@@ -1,7 +1,13 @@
 /** Wording of Station Detail and its Overview tab. */
 export const station = {
   title: 'Station',
-  tabs: { Overview: 'Overview', Services: 'Services', Airport: 'Airport', Weather: 'Weather', Local: 'Local' },
+  tabs: {
+    Overview: 'Overview',
+    Services: 'Services',
+    Airport: 'Airport',
+    Weather: 'Weather',
+    Local: 'Local',
+  },
   localTime: '{{time}} local',
   addFavorite: 'Add to favorites',
   removeFavorite: 'Remove from favorites',

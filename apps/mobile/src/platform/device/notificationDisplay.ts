@@ -49,7 +49,12 @@ export const notificationDisplay: NotificationDisplay = {
   onTap(handler) {
     Notifications.setNotificationHandler({
       handleNotification: () =>
-        Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
     });
 
     function reportTap(response: Notifications.NotificationResponse | null): void {

@@ -1,5 +1,10 @@
 /** The keychain or keystore, through expo-secure-store. */
-import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 import type { KeyValueStorage } from '../platform';
 
 export const secureStorage: KeyValueStorage = {

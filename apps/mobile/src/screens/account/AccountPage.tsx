@@ -18,7 +18,11 @@ export function AccountPage({ title, children }: { title: string; children: Reac
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+      >
         <HeaderSurface style={[styles.hero, isWide && styles.wideHalf]}>
           <TaxiwayArt />
           <Column gap="sm" style={styles.brand}>

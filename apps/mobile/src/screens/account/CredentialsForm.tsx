@@ -78,10 +78,18 @@ export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
         isSwitchFirst
         label={t('account.rememberMe')}
         value={rememberMe}
-        onChange={(value) => runAction('save preference', () => savePreferences(platform, { rememberMe: value }))}
+        onChange={(value) =>
+          runAction('save preference', () => savePreferences(platform, { rememberMe: value }))
+        }
       />
-      {failureMessage !== undefined && <Notice role="alert" tone="danger" icon="error" text={failureMessage} />}
-      <Button label={t(isSignUp ? 'account.createAccount' : 'account.signIn')} isBusy={formState.isSubmitting} onPress={() => void submitForm()} />
+      {failureMessage !== undefined && (
+        <Notice role="alert" tone="danger" icon="error" text={failureMessage} />
+      )}
+      <Button
+        label={t(isSignUp ? 'account.createAccount' : 'account.signIn')}
+        isBusy={formState.isSubmitting}
+        onPress={() => void submitForm()}
+      />
     </>
   );
 }

@@ -15,7 +15,11 @@ export function SignUpScreen() {
       <CredentialsForm mode="signUp" />
       <Row gap="xs" justify="center" wrap>
         <Text color="secondary">{t('account.existingUser')}</Text>
-        <Button variant="plain" label={t('account.signIn')} onPress={() => navigation.navigate('SignIn', undefined, { pop: true })} />
+        <Button
+          variant="plain"
+          label={t('account.signIn')}
+          onPress={() => navigation.navigate('SignIn', undefined, { pop: true })}
+        />
       </Row>
     </AccountPage>
   );

@@ -31,7 +31,12 @@ export function OverviewTab({ station }: { station: StationDetail }) {
             <Card>
               <OpeningHoursRow station={station} />
               <Divider />
-              <ListRow icon="place" title={station.address} detail={cityAndCountry} accessory={<CopyButton value={`${station.address}, ${cityAndCountry}`} />} />
+              <ListRow
+                icon="place"
+                title={station.address}
+                detail={cityAndCountry}
+                accessory={<CopyButton value={`${station.address}, ${cityAndCountry}`} />}
+              />
             </Card>
             {isWide && notesCard}
           </>

@@ -42,7 +42,11 @@ export function StationFrame({ station, children }: { station: StationDetail; ch
   const footer = station.retired ? (
     <Notice tone="caution" icon="info" text={t('station.retired')} />
   ) : (
-    <Button icon="flight-land" label={t('station.preArrival')} onPress={() => navigation.navigate('PreArrival', { stationId: station.id })} />
+    <Button
+      icon="flight-land"
+      label={t('station.preArrival')}
+      onPress={() => navigation.navigate('PreArrival', { stationId: station.id })}
+    />
   );
   return (
     <Screen header={<StationHeader station={station} />} footer={footer}>

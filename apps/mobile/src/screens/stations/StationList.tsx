@@ -26,7 +26,11 @@ export function StationList({ query, onOpen }: { query: string; onOpen: (station
     return (
       <ScrollBody>
         {network.data ? (
-          <StateMessage drawing="search" title={t('stations.noMatchTitle')} text={t('stations.noMatchText')} />
+          <StateMessage
+            drawing="search"
+            title={t('stations.noMatchTitle')}
+            text={t('stations.noMatchText')}
+          />
         ) : (
           <MissingData state={network} hasTile cardCount={6} />
         )}
@@ -37,10 +41,15 @@ export function StationList({ query, onOpen }: { query: string; onOpen: (station
     <CardList
       sections={[
         { title: t('stations.favorites'), items: matches.filter(({ id }) => favoriteIds.has(id)) },
-        { title: t('stations.all', { count: matches.length }), items: matches.filter(({ id }) => !favoriteIds.has(id)) },
+        {
+          title: t('stations.all', { count: matches.length }),
+          items: matches.filter(({ id }) => !favoriteIds.has(id)),
+        },
       ]}
       getKey={getStationKey}
-      renderItem={(station) => <StationRow station={station} isFavorite={favoriteIds.has(station.id)} now={now} onOpen={onOpen} />}
+      renderItem={(station) => (
+        <StationRow station={station} isFavorite={favoriteIds.has(station.id)} now={now} onOpen={onOpen} />
+      )}
       onRefresh={network.refetch}
     />
   );

@@ -12,12 +12,20 @@ export function StationsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const openStation = useCallback((station: StationDetail) => navigation.navigate('Station', { stationId: station.id }), [navigation]);
+  const openStation = useCallback(
+    (station: StationDetail) => navigation.navigate('Station', { stationId: station.id }),
+    [navigation],
+  );
   return (
     <Screen
       header={
         <TabHeader title={t('common.tabs.Stations')}>
-          <SearchBox label={t('stations.search')} placeholder={t('stations.searchPlaceholder')} value={query} onChangeText={setQuery} />
+          <SearchBox
+            label={t('stations.search')}
+            placeholder={t('stations.searchPlaceholder')}
+            value={query}
+            onChangeText={setQuery}
+          />
         </TabHeader>
       }
     >

@@ -1,9 +1,5 @@
 /** Three-way comparison of a queued edit with the server's trip. */
-import {
-  areValuesEqual,
-  getFieldValue,
-  type FieldChange,
-} from '@planeside/domain/requestChanges';
+import { areValuesEqual, getFieldValue, type FieldChange } from '@planeside/domain/requestChanges';
 import type { Trip } from '@planeside/domain/trip';
 
 /** Returns `changes` with each `from` set to the value that `trip` has now. */

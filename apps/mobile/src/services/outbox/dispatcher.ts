@@ -30,7 +30,8 @@ function isRefusal(error: unknown): error is ApiError {
 function getNextBackoff(previous: Backoff | undefined, error: unknown, now: number): Backoff {
   const failureCount = previous?.failureCount ?? 0;
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  const retryAfterSeconds = error instanceof ApiError || error instanceof ConnectionError ? error.retryAfterSeconds : 0;
+  const retryAfterSeconds =
+    error instanceof ApiError || error instanceof ConnectionError ? error.retryAfterSeconds : 0;
   return {
     failureCount: failureCount + 1,
     // Jitter spreads out the retries of many devices after an outage.
@@ -66,7 +67,9 @@ export function createDispatcher(context: DispatcherContext) {
     try {
       const followUps = await sendOperation(context, operation);
       getNextQueue = (queue) =>
-        operation.kind === 'cancel' ? [] : queue.flatMap((entry) => (entry === operation ? followUps : [entry]));
+        operation.kind === 'cancel'
+          ? []
+          : queue.flatMap((entry) => (entry === operation ? followUps : [entry]));
     } catch (error) {
       if (!isRefusal(error)) throw error;
       getNextQueue = (queue) => addRefusal(queue, operation, error.toBody());
@@ -101,7 +104,9 @@ export function createDispatcher(context: DispatcherContext) {
 
     // Queues that have failed least go first, so stuck ones cannot take every slot.
     const getFailureCount = (queueId: string) => backoffById.get(queueId)?.failureCount ?? 0;
-    const entries = [...queues.state.getState()].sort(([left], [right]) => getFailureCount(left) - getFailureCount(right));
+    const entries = [...queues.state.getState()].sort(
+      ([left], [right]) => getFailureCount(left) - getFailureCount(right),
+    );
 
     const delaysMs: number[] = [];
     for (const [queueId, queue] of entries) {

@@ -94,7 +94,14 @@ export function addAmendment(queue: Operation[], amendment: AmendOperation): Ope
 export function addCancellation(queue: Operation[], tripId: string, now: number): Operation[] {
   const [head] = queue;
   if (head?.kind === 'submit') {
-    return [{ kind: 'withdraw', request: head.request, queuedAt: now, isAbsentFromServer: head.refusal !== undefined }];
+    return [
+      {
+        kind: 'withdraw',
+        request: head.request,
+        queuedAt: now,
+        isAbsentFromServer: head.refusal !== undefined,
+      },
+    ];
   }
   if (head?.kind === 'withdraw' && !head.refusal) return queue;
   return [...queue.filter((operation) => operation.kind === 'amend'), { kind: 'cancel', tripId }];

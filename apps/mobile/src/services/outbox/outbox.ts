@@ -36,22 +36,29 @@ export function createOutbox(context: DispatcherContext) {
       ),
 
     amendTrip: (tripId: string, changes: FieldChange[]) =>
-      enqueue(tripId, (queue) => addAmendment(queue, { kind: 'amend', tripId, changeId: generateId(), changes })),
+      enqueue(tripId, (queue) =>
+        addAmendment(queue, { kind: 'amend', tripId, changeId: generateId(), changes }),
+      ),
 
     /** Cancels a sent trip, or discards a request whose arrival is not confirmed. */
     cancelTrip: (tripId: string) => enqueue(tripId, (queue) => addCancellation(queue, tripId, getNow())),
 
     /** Drops a refused amendment or cancellation, leaving the trip as the server has it. */
     dismissRefusal: (tripId: string) =>
-      enqueue(tripId, (queue) => queue.filter((operation) => !operation.refusal || operation.kind === 'submit')),
+      enqueue(tripId, (queue) =>
+        queue.filter((operation) => !operation.refusal || operation.kind === 'submit'),
+      ),
 
     /** Sends a conflicting amendment again, without the fields for which the user accepts the server's value. */
     resolveConflict: (tripId: string, acceptedFields: RequestField[]) =>
       enqueue(tripId, (queue) => {
         const trip = trips.get(tripId);
         if (!trip || queue[0]?.refusal?.code !== 'version_conflict') return queue;
-        const changes = rebaseChanges(trip, listQueuedChanges(queue)).filter(({ field }) => !acceptedFields.includes(field));
-        const amendments: Operation[] = changes.length > 0 ? [{ kind: 'amend', tripId, changeId: generateId(), changes }] : [];
+        const changes = rebaseChanges(trip, listQueuedChanges(queue)).filter(
+          ({ field }) => !acceptedFields.includes(field),
+        );
+        const amendments: Operation[] =
+          changes.length > 0 ? [{ kind: 'amend', tripId, changeId: generateId(), changes }] : [];
         return [...amendments, ...queue.filter((operation) => operation.kind !== 'amend')];
       }),
 

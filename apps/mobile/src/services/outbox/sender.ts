@@ -48,17 +48,26 @@ async function sendSubmission(context: SenderContext, { request }: SubmitOperati
   const trip = await storeTrip(context, context.api.submitTrip(request));
   // A difference means that an attempt from before the user's edit got there first.
   const changes = diffRequest(getFirstVersion(trip), request);
-  return changes.length > 0 ? [{ kind: 'amend', tripId: trip.id, changeId: context.generateId(), changes }] : [];
+  return changes.length > 0
+    ? [{ kind: 'amend', tripId: trip.id, changeId: context.generateId(), changes }]
+    : [];
 }
 
-async function sendAmendment(context: SenderContext, { tripId, changeId, changes }: AmendOperation): Promise<void> {
+async function sendAmendment(
+  context: SenderContext,
+  { tripId, changeId, changes }: AmendOperation,
+): Promise<void> {
   const { api, trips } = context;
   let trip = trips.get(tripId) ?? (await storeTrip(context, api.fetchTrip(tripId)));
 
   while (!trip.timeline.some((entry) => entry.id === changeId)) {
-    if (findConflicts(trip, changes).length > 0) throw new ApiError('version_conflict', i18n.t('delivery.conflict'));
+    if (findConflicts(trip, changes).length > 0)
+      throw new ApiError('version_conflict', i18n.t('delivery.conflict'));
     try {
-      await storeTrip(context, api.amendTrip(tripId, { changeId, version: trip.version, ...toRequestChanges(changes) }));
+      await storeTrip(
+        context,
+        api.amendTrip(tripId, { changeId, version: trip.version, ...toRequestChanges(changes) }),
+      );
       return;
     } catch (error) {
       if (!hasErrorCode(error, 'version_conflict', 'trip_closed')) throw error;
@@ -73,7 +82,8 @@ async function sendCancellation(context: SenderContext, tripId: string): Promise
     await storeTrip(context, context.api.cancelTrip(tripId));
   } catch (error) {
     // The refusal is shown beside the trip as it really stands.
-    if (hasErrorCode(error, 'cancellation_too_late', 'trip_closed')) await storeTrip(context, context.api.fetchTrip(tripId));
+    if (hasErrorCode(error, 'cancellation_too_late', 'trip_closed'))
+      await storeTrip(context, context.api.fetchTrip(tripId));
     throw error;
   }
 }
@@ -91,7 +101,9 @@ async function sendWithdrawal(context: SenderContext, operation: WithdrawOperati
 
 async function sendFavorite({ api, onAccepted }: SenderContext, operation: FavoriteOperation): Promise<void> {
   try {
-    await (operation.isFavorite ? api.addFavorite(operation.stationId) : api.removeFavorite(operation.stationId));
+    await (operation.isFavorite
+      ? api.addFavorite(operation.stationId)
+      : api.removeFavorite(operation.stationId));
     await onAccepted(operation);
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;

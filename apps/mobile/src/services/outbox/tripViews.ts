@@ -28,12 +28,17 @@ function getDeliverySubject(queue: Operation[]): Delivery['subject'] {
 }
 
 function getBaseTrip(userId: string, serverTrip: Trip | undefined, head: Operation): Trip | undefined {
-  const isUnconfirmed = head.kind === 'submit' || (head.kind === 'withdraw' && !serverTrip && !head.isAbsentFromServer);
+  const isUnconfirmed =
+    head.kind === 'submit' || (head.kind === 'withdraw' && !serverTrip && !head.isAbsentFromServer);
   if (!isUnconfirmed) return serverTrip;
   return { ...buildTrip(head.request, userId, new Date(head.queuedAt)), timeline: [] };
 }
 
-export function getTripView(userId: string, serverTrip: Trip | undefined, queue: Operation[] = []): TripView | undefined {
+export function getTripView(
+  userId: string,
+  serverTrip: Trip | undefined,
+  queue: Operation[] = [],
+): TripView | undefined {
   const [head] = queue;
   if (!head) return serverTrip && { trip: serverTrip, delivery: null };
   const baseTrip = getBaseTrip(userId, serverTrip, head);

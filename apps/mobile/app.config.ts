@@ -1,0 +1,62 @@
+/** The Expo configuration. `APP_VARIANT` selects development, preview or production (the default). */
+import type { ExpoConfig } from 'expo/config';
+
+const VARIANTS = {
+  development: { name: 'Planeside Dev', scheme: 'planeside-dev', applicationId: 'com.planeside.app.dev' },
+  preview: {
+    name: 'Planeside Preview',
+    scheme: 'planeside-preview',
+    applicationId: 'com.planeside.app.preview',
+  },
+  production: { name: 'Planeside', scheme: 'planeside', applicationId: 'com.planeside.app' },
+};
+const NAVY = '#1e3a5f';
+
+const environment: Record<string, string | undefined> = process.env;
+const variantName = environment.APP_VARIANT ?? 'production';
+const variant = Object.entries(VARIANTS).find(([name]) => name === variantName)?.[1];
+if (!variant)
+  throw new Error(`APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}, not "${variantName}"`);
+
+const allowsPlainHttp = variantName === 'development';
+const apiUrl = environment.EXPO_PUBLIC_API_URL ?? '';
+if (!(allowsPlainHttp ? /^https?:\/\// : /^https:\/\//).test(apiUrl)) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be an https URL (http only with APP_VARIANT=development), not "${apiUrl}"`,
+  );
+}
+
+const config: ExpoConfig = {
+  name: variant.name,
+  slug: 'planeside',
+  version: '1.0.0',
+  scheme: variant.scheme,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: variant.applicationId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp } },
+  },
+  android: {
+    package: variant.applicationId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp } }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: NAVY }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;
