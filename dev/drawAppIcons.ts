@@ -18,7 +18,9 @@ function drawMark(scale: number, markingColor: string): string {
 
 async function writeIcon(fileName: string, sizePx: number, content: string): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 64 64">${content}</svg>`;
-  await sharp(Buffer.from(svg)).toFile(fileURLToPath(new URL(`../apps/mobile/assets/${fileName}`, import.meta.url)));
+  await sharp(Buffer.from(svg)).toFile(
+    fileURLToPath(new URL(`../apps/mobile/assets/${fileName}`, import.meta.url)),
+  );
 }
 
 await writeIcon('icon.png', 1024, BACKGROUND + drawMark(0.9, accent));

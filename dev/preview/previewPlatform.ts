@@ -11,7 +11,8 @@ import { createBrowserStorage } from './standIns/storage';
 
 // A static build is told the address by the page that serves it, so one build works with any server.
 const apiUrl =
-  document.querySelector<HTMLMetaElement>('meta[name="api-url"]')?.content ?? String(process.env.EXPO_PUBLIC_API_URL);
+  document.querySelector<HTMLMetaElement>('meta[name="api-url"]')?.content ??
+  String(process.env.EXPO_PUBLIC_API_URL);
 
 export const previewPlatform: Platform = {
   createApi: (options) => createHttpApi(apiUrl, options),

@@ -26,8 +26,18 @@ export function Calendar({ date, minDate, maxDate, onPick }: DatePickerProps) {
         <Text variant="rowTitle" grow>
           {firstDay.toLocaleDateString('en-US', { month: 'long', year: 'numeric', timeZone: 'UTC' })}
         </Text>
-        <IconButton icon="chevron-left" label="Previous month" disabled={minDate.startsWith(month)} onPress={() => setMonth(getDayAt(-1).slice(0, 7))} />
-        <IconButton icon="chevron-right" label="Next month" disabled={maxDate.startsWith(month)} onPress={() => setMonth(getDayAt(31).slice(0, 7))} />
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          disabled={minDate.startsWith(month)}
+          onPress={() => setMonth(getDayAt(-1).slice(0, 7))}
+        />
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          disabled={maxDate.startsWith(month)}
+          onPress={() => setMonth(getDayAt(31).slice(0, 7))}
+        />
       </Row>
       <View style={styles.grid}>
         {WEEKDAYS.map((weekday) => (

@@ -21,7 +21,8 @@ function Dialer({ url }: { url: URL }) {
 
 function MailComposer({ url }: { url: URL }) {
   // Not URLSearchParams, which would read "+" as a space and so hide a wrongly encoded link.
-  const readField = (name: string) => decodeURIComponent(new RegExp(`[?&]${name}=([^&]*)`).exec(url.search)?.[1] ?? '');
+  const readField = (name: string) =>
+    decodeURIComponent(new RegExp(`[?&]${name}=([^&]*)`).exec(url.search)?.[1] ?? '');
   return (
     <Card>
       <FactRow label="To" value={decodeURIComponent(url.pathname)} />
@@ -35,10 +36,12 @@ function MailComposer({ url }: { url: URL }) {
 
 /** With `device.links` set to `unavailable`, behaves like a tablet without a dialer or a mail app. */
 export function openUrl(link: string): Promise<boolean> {
-  if (getDeviceSetting('links') === 'unavailable') return Promise.reject(new Error('no app handles this URL'));
+  if (getDeviceSetting('links') === 'unavailable')
+    return Promise.reject(new Error('no app handles this URL'));
   const url = new URL(link);
   if (url.protocol === 'tel:') setSystemSheet({ title: 'Phone', content: <Dialer url={url} /> });
-  else if (url.protocol === 'mailto:') setSystemSheet({ title: 'New message', content: <MailComposer url={url} /> });
+  else if (url.protocol === 'mailto:')
+    setSystemSheet({ title: 'New message', content: <MailComposer url={url} /> });
   else window.open(url, '_blank', 'noopener');
   return Promise.resolve(true);
 }
