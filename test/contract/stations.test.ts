@@ -1,0 +1,36 @@
+import { describe, expect, it } from 'vitest';
+import { TEST_STATIONS } from '../support/fixtures';
+import { setUpBackends } from './backends';
+
+describe.each(await setUpBackends())('stations on $name', (backend) => {
+  it("returns every station's detail in name order", async () => {
+    const { api } = await backend.signUp();
+    const expected = TEST_STATIONS.map((station) => ({ ...station, updatedAt: expect.any(String) }));
+    expect((await api.fetchNetwork(null)).stations).toEqual(expected);
+  });
+
+  it('returns nothing for an unchanged network', async () => {
+    const { api } = await backend.signUp();
+    const { etag } = await api.fetchNetwork(null);
+    expect(await api.fetchNetwork(etag)).toBeNull();
+  });
+
+  it('answers not_found for an unknown station', async () => {
+    const { api } = await backend.signUp();
+    await expect(api.fetchStation('nowhere')).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('keeps one favorite when it is added twice', async () => {
+    const { api } = await backend.signUp();
+    await api.addFavorite('ams');
+    await api.addFavorite('ams');
+    expect(await api.listFavorites()).toMatchObject([{ stationId: 'ams' }]);
+  });
+
+  it('removes a favorite', async () => {
+    const { api } = await backend.signUp();
+    await api.addFavorite('ams');
+    await api.removeFavorite('ams');
+    expect(await api.listFavorites()).toEqual([]);
+  });
+});
