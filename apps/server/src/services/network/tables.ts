@@ -37,7 +37,7 @@ const parseName = createLineParser(200);
 const parseCategory = createLineParser(80);
 const parseParagraph = allowBlankCell(createTextParser(MAX_CELL_LENGTH));
 
-export const TABLES = {
+const TABLES = {
   stations: {
     isRequired: true,
     columns: {
