@@ -6,6 +6,7 @@ import { createKey, revokeKey } from '../apps/server/src/services/backOfficeKeys
 import { redrawRunwayDiagrams } from '../apps/server/src/services/diagrams/runwayDiagrams';
 import { importNetwork } from '../apps/server/src/services/network/importNetwork';
 import { startMailCatcher } from './mailCatcher';
+import { publishSampleDiagrams } from './sampleDiagrams';
 
 const SAMPLE_NETWORK_DIRECTORY = fileURLToPath(new URL('network', import.meta.url));
 const BACK_OFFICE_KEY_NAME = 'dev-back-office';
@@ -41,6 +42,7 @@ export async function startStack({ databaseUrl, host, apiUrl, environment }: Sta
   // Only an empty database gets the sample network, so a developer's own import survives a restart.
   if ((await catalog.getSnapshot()).entryById.size === 0)
     await importNetwork(database, SAMPLE_NETWORK_DIRECTORY);
+  await publishSampleDiagrams(database);
   await redrawRunwayDiagrams(database);
 
   await revokeKey(database, BACK_OFFICE_KEY_NAME);

@@ -26,7 +26,7 @@ function ButtonRoot({ states, style, ...props }: TouchableProps & { states?: { f
 
 const ButtonBase = createButton({ Root: ButtonRoot, Text, Icon, Group: View, Spinner: ActivityIndicator });
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'ref'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
