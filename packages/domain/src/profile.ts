@@ -37,9 +37,11 @@ export const aircraftInputSchema = z.object({
   isDefault: z.boolean().default(false),
 });
 
+export const LOYALTY_KINDS = ['hotel', 'car'] as const;
+
 export const loyaltyProgramInputSchema = z.object({
   id: externalIdSchema.optional(),
-  kind: z.enum(['hotel', 'car'], 'Choose hotel or car.'),
+  kind: z.enum(LOYALTY_KINDS, 'Choose hotel or car.'),
   programName: createRequiredLineSchema(60, 'Enter the name of the program.'),
   memberNumber: createRequiredLineSchema(MEMBER_NUMBER_MAX_LENGTH, 'Enter your member number.'),
   preference: allowBlank(createLineSchema(200)).default(null),
@@ -49,18 +51,24 @@ const aircraftListSchema = z
   .array(aircraftInputSchema)
   .max(100, 'Keep at most 100 aircraft.')
   .refine((list) => list.filter((aircraft) => aircraft.isDefault).length <= 1, 'Choose one default aircraft.')
-  .refine(
-    (list) => new Set(list.map((aircraft) => aircraft.tailNumber)).size === list.length,
-    'This tail number is already in your profile.',
-  );
+  .superRefine((list, context) => {
+    const tailNumbers = list.map((aircraft) => aircraft.tailNumber);
+    const repeatIndex = tailNumbers.findIndex((tailNumber, index) => tailNumbers.indexOf(tailNumber) < index);
+    if (repeatIndex < 0) return;
+    const message = 'This tail number is already in your profile.';
+    context.addIssue({ code: 'custom', path: [repeatIndex, 'tailNumber'], message });
+  });
+
+export const contactDetailsSchema = z.object({
+  fullName: personNameSchema,
+  phone: phoneSchema,
+  company: companySchema,
+  preferenceNotes: allowBlank(createTextSchema(1000)),
+});
 
 /** The body of `PUT /profile`. A field that is left out keeps its value. */
-export const profileUpdateSchema = z.object({
+export const profileUpdateSchema = contactDetailsSchema.partial().extend({
   version: z.int32('Give the version of the profile that you edited.'),
-  fullName: personNameSchema.optional(),
-  phone: phoneSchema.optional(),
-  company: companySchema.optional(),
-  preferenceNotes: allowBlank(createTextSchema(1000)).optional(),
   aircraft: aircraftListSchema.optional(),
   loyaltyPrograms: z.array(loyaltyProgramInputSchema).max(40, 'Keep at most 40 programs.').optional(),
 });

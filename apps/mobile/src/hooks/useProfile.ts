@@ -1,6 +1,13 @@
 /** The signed-in user's profile. */
+import { ApiError } from '@planeside/domain/errors';
 import type { Profile, ProfileUpdate } from '@planeside/domain/profile';
 import { SECOND_MS } from '@planeside/domain/time';
+import {
+  mergeProfileEdit,
+  type EditConflict,
+  type ProfileEdit,
+  type SectionValues,
+} from '../services/profileEdits';
 import { useAccount } from './useAccount';
 import { useResource } from './useResource';
 
@@ -14,10 +21,34 @@ export function useProfile() {
     fetch: () => api.fetchProfile(),
   });
 
+  async function storeProfile(newProfile: Profile): Promise<Profile> {
+    await cache.updateData<Profile>(PROFILE_KEY, () => newProfile);
+    return newProfile;
+  }
+
   /** Needs a connection. Rejects with `version_conflict` when `update.version` is out of date. */
   async function saveProfile(update: ProfileUpdate): Promise<void> {
-    const savedProfile = await api.saveProfile(update);
-    await cache.updateData<Profile>(PROFILE_KEY, () => savedProfile);
+    await storeProfile(await api.saveProfile(update));
   }
-  return { ...profile, saveProfile };
+
+  /** Saves `edit` on top of the newest profile, or resolves to the conflict that prevents it. */
+  async function saveEdit<Values extends SectionValues>(
+    edit: ProfileEdit<Values>,
+  ): Promise<EditConflict<Values> | null> {
+    async function mergeAndSave(currentProfile: Profile) {
+      const result = mergeProfileEdit(currentProfile, edit);
+      if ('conflict' in result) return result.conflict;
+      await saveProfile(result.update);
+      return null;
+    }
+
+    try {
+      return await mergeAndSave(profile.data ?? (await api.fetchProfile()));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'version_conflict')) throw error;
+      return mergeAndSave(await storeProfile(await api.fetchProfile()));
+    }
+  }
+
+  return { ...profile, saveProfile, saveEdit };
 }

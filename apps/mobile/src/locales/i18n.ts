@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { contact } from './en/contact';
 import { delivery } from './en/delivery';
 import { inbox } from './en/inbox';
+import { profile } from './en/profile';
 import { station } from './en/station';
 import { stations } from './en/stations';
 
@@ -15,6 +16,7 @@ const translation = {
   contact,
   delivery,
   inbox,
+  profile,
   station,
   stations,
 };

@@ -1,6 +1,7 @@
 /** The navigator of the five main tabs. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { StationsScreen } from '../screens/stations/StationsScreen';
 import { HomeTabBar } from './HomeTabBar';
 import type { HomeTabParams } from './routes';
@@ -15,6 +16,7 @@ export function HomeTabs() {
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tabs.Screen name="Stations" getComponent={() => StationsScreen} />
+      <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
     </Tabs.Navigator>
   );
 }

@@ -6,6 +6,9 @@ import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { AircraftScreen } from '../screens/profile/AircraftScreen';
+import { ContactDetailsScreen } from '../screens/profile/ContactDetailsScreen';
+import { LoyaltyProgramScreen } from '../screens/profile/LoyaltyProgramScreen';
 import { useSessionStore } from '../stores/session';
 import { PALETTES } from '../theme/palette';
 import { AccountScope } from './AccountScope';
@@ -37,6 +40,17 @@ function RootStack() {
       {account ? (
         <Stack.Group>
           <Stack.Screen name="Home" getComponent={() => HomeTabs} />
+          <Stack.Screen name="ContactDetails" getComponent={() => ContactDetailsScreen} />
+          <Stack.Screen
+            name="Aircraft"
+            getComponent={() => AircraftScreen}
+            getId={({ params }) => params?.aircraftId}
+          />
+          <Stack.Screen
+            name="LoyaltyProgram"
+            getComponent={() => LoyaltyProgramScreen}
+            getId={({ params }) => params?.programId}
+          />
 
           <Stack.Screen
             name="Station"

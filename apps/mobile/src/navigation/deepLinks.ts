@@ -27,6 +27,9 @@ const SIGNED_IN_CONFIG: NonNullable<LinkingOptions<RootParams>['config']> = {
     Home: {
       screens: { Stations: '', Favorites: 'favorites', Trips: 'trips', Inbox: 'inbox', Profile: 'profile' },
     },
+    ContactDetails: 'profile/details',
+    Aircraft: 'profile/aircraft/:aircraftId?',
+    LoyaltyProgram: 'profile/programs/:programId?',
 
     Station: STATION_CONFIG,
     ChooseStation: 'pre-arrival',

@@ -23,6 +23,10 @@ export type RootParams = {
   SignUp: undefined;
 
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  ContactDetails: undefined;
+  /** Without an id, these two add an entry. */
+  Aircraft: { aircraftId?: string } | undefined;
+  LoyaltyProgram: { programId?: string } | undefined;
 
   Station: { stationId: string; screen?: keyof StationTabParams };
   /** Leads to `PreArrival`, passing `previousLegId` on. */

@@ -11,18 +11,27 @@ interface ListRowProps {
   icon: IconName;
   tone?: Tone;
   title: string;
+  titleVariant?: 'rowTitle' | 'code';
   detail?: string | null;
   accessory?: ReactNode;
   /** Makes the whole row a button with a chevron. */
   onPress?: () => void;
 }
 
-export function ListRow({ icon, tone, title, detail, accessory, onPress }: ListRowProps) {
+export function ListRow({
+  icon,
+  tone,
+  title,
+  titleVariant = 'rowTitle',
+  detail,
+  accessory,
+  onPress,
+}: ListRowProps) {
   const content = (
     <Row gap="md" style={{ minHeight: MIN_TARGET_SIZE }}>
       <IconTile name={icon} tone={tone} />
       <Column grow>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {detail ? (
           <Text variant="detail" color="secondary">
             {detail}

@@ -1,0 +1,52 @@
+/** The Profile tab's settings, which apply to this device only. */
+import { useTranslation } from 'react-i18next';
+import { SwitchField } from '../../components/fields/SwitchField';
+import { Card, Divider } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
+import { Column, Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useAction } from '../../hooks/useAction';
+import { usePlatform } from '../../hooks/usePlatform';
+import { usePreferenceSaver } from '../../hooks/usePreferenceSaver';
+import { usePreferenceStore } from '../../stores/preferences';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+export function DeviceSettings() {
+  const { t } = useTranslation();
+  const platform = usePlatform();
+  const runAction = useAction();
+  const savePreference = usePreferenceSaver();
+  const preferences = usePreferenceStore();
+
+  function setNotificationsEnabled(notificationsEnabled: boolean): void {
+    savePreference({ notificationsEnabled });
+    if (notificationsEnabled)
+      runAction('request notification permission', () => platform.notifications.requestPermission());
+  }
+
+  return (
+    <Card title={t('profile.settings.title')}>
+      <SwitchField
+        label={t('profile.settings.notifications')}
+        detail={t('profile.settings.notificationsDetail')}
+        value={preferences.notificationsEnabled}
+        onChange={setNotificationsEnabled}
+      />
+      <Divider />
+      <Column gap="sm">
+        <Text variant="rowTitle">{t('profile.settings.theme')}</Text>
+        <Row role="radiogroup" aria-label={t('profile.settings.theme')} wrap>
+          {THEMES.map((theme) => (
+            <Chip
+              key={theme}
+              label={t(`profile.settings.themes.${theme}`)}
+              isSelected={preferences.theme === theme}
+              onPress={() => savePreference({ theme })}
+            />
+          ))}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
