@@ -20,6 +20,17 @@ describe.each(await setUpBackends())('stations on $name', (backend) => {
     await expect(api.fetchStation('nowhere')).rejects.toMatchObject({ code: 'not_found' });
   });
 
+  it('reports the guide as unset without a source', async () => {
+    const { api } = await backend.signUp();
+    expect(await api.fetchGuide('ams')).toEqual({
+      items: null,
+      status: 'unset',
+      asOf: null,
+      credit: null,
+      cacheMinutes: 0,
+    });
+  });
+
   it('keeps one favorite when it is added twice', async () => {
     const { api } = await backend.signUp();
     await api.addFavorite('ams');

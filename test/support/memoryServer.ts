@@ -82,6 +82,10 @@ export function createMemoryServer({ stations = TEST_STATIONS } = {}) {
 
     fetchNetwork: (_account, etag) => (etag === 'static' ? null : { etag: 'static', stations }),
     fetchStation: (_account, stationId) => requireFound(findStation(stationId)),
+    fetchGuide(_account, stationId) {
+      requireFound(findStation(stationId));
+      return { items: null, status: 'unset', asOf: null, credit: null, cacheMinutes: 0 };
+    },
     listFavorites: (account) => [...account.favorites.values()],
     addFavorite(account, stationId) {
       requireFound(findStation(stationId));

@@ -52,6 +52,11 @@ CREATE TABLE "diagram_images" (
 	CONSTRAINT "diagram_images_pkey" PRIMARY KEY("edition_id","variant")
 );
 --> statement-breakpoint
+CREATE TABLE "guide_call_counts" (
+	"day" date PRIMARY KEY NOT NULL,
+	"call_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "source_cache_entries" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" json,

@@ -1,5 +1,6 @@
 /** The API as the app sees it. Every method rejects with an `ApiError` or a `ConnectionError`. */
 import type { Credentials, SessionGrant } from './account';
+import type { Guide } from './guide';
 import type { InboxPage } from './notification';
 import type { Page } from './page';
 import type { Amendment, Submission } from './prearrival';
@@ -27,6 +28,7 @@ export interface StationApi {
   /** Resolves to `null` when the network still has the given `etag`. */
   fetchNetwork(etag: string | null): Promise<NetworkSnapshot | null>;
   fetchStation(stationId: string): Promise<StationDetail>;
+  fetchGuide(stationId: string): Promise<Guide>;
   listFavorites(): Promise<Favorite[]>;
   addFavorite(stationId: string): Promise<void>;
   removeFavorite(stationId: string): Promise<void>;

@@ -40,6 +40,7 @@ export function createHttpApi(baseUrl: string, options: ApiOptions): PlanesideAp
       return { etag: typeof headers.etag === 'string' ? headers.etag : null, stations: data.items };
     },
     fetchStation: (stationId) => getJson(getStationPath(stationId)),
+    fetchGuide: (stationId) => getJson(`${getStationPath(stationId)}/guide`),
     listFavorites: async () => (await getJson<Page<Favorite>>('/favorites')).items,
     addFavorite: (stationId) => sendJson('PUT', getFavoritePath(stationId)),
     removeFavorite: (stationId) => sendJson('DELETE', getFavoritePath(stationId)),

@@ -6,6 +6,11 @@ function createUrlSchema(protocol: RegExp, example: string) {
   return z.string().refine((text) => protocol.test(text), `must be a URL such as ${example}`);
 }
 
+function createIntegerSchema(min: number, max: number) {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}
+
 const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
   .transform((url) => url.replace(/\/+$/, ''));
@@ -46,6 +51,10 @@ const serverVariablesSchema = databaseSettingsSchema.extend({
     .default(180),
   FORECAST_URL: httpUrlSchema.optional(),
   FORECAST_KEY: z.string().optional(),
+  GUIDE_URL: httpUrlSchema.optional(),
+  GUIDE_KEY: z.string().optional(),
+  GUIDE_CACHE_MINUTES: createIntegerSchema(0, 525_600).optional(),
+  GUIDE_DAILY_CALLS: createIntegerSchema(1, 1_000_000_000).optional(),
 });
 type SettingName = keyof z.infer<typeof serverVariablesSchema>;
 
@@ -53,11 +62,14 @@ type SettingName = keyof z.infer<typeof serverVariablesSchema>;
 const SOURCE_REQUIREMENTS: [SettingName, SettingName][] = [
   ['NOTAM_URL', 'NOTAM_CLIENT_ID'],
   ['NOTAM_URL', 'NOTAM_CLIENT_SECRET'],
+  ['GUIDE_URL', 'GUIDE_KEY'],
+  ['GUIDE_URL', 'GUIDE_CACHE_MINUTES'],
+  ['GUIDE_URL', 'GUIDE_DAILY_CALLS'],
 ];
 
 export const serverSettingsSchema = serverVariablesSchema.superRefine((settings, context) => {
   for (const [urlName, name] of SOURCE_REQUIREMENTS) {
-    if (settings[urlName] && !settings[name]) context.addIssue({ code: 'custom', path: [name] });
+    if (settings[urlName] && settings[name] === undefined) context.addIssue({ code: 'custom', path: [name] });
   }
 });
 export type Settings = z.infer<typeof serverSettingsSchema>;

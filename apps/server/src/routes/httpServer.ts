@@ -13,6 +13,7 @@ import { registerBackOfficeRoutes } from './backOffice';
 import { registerDiagramRoutes } from './diagrams';
 import { BODY_LIMIT_BYTES, handleError } from './errorHandler';
 import { requireBackOfficeKey, requireSession } from './guards';
+import { registerGuideRoute } from './guide';
 import { registerHealthRoute } from './health';
 import { registerInboxRoutes } from './inbox';
 import { registerLiveUpdates } from './liveUpdates';
@@ -97,6 +98,7 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
     registerStationRoutes(userRouter, context);
     registerDiagramRoutes(userRouter, context);
     registerWeatherRoute(userRouter, context);
+    registerGuideRoute(userRouter, context);
     registerFavoriteRoutes(userRouter, context);
     registerTripRoutes(userRouter, context);
     registerInboxRoutes(userRouter, context);
