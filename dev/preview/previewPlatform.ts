@@ -5,6 +5,7 @@ import { createSocketChannel } from '@planeside/mobile/src/services/socketChanne
 import { setStringAsync } from 'expo-clipboard';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Calendar } from './standIns/Calendar';
+import { fileStorage } from './standIns/fileStorage';
 import { openUrl, shareText } from './standIns/links';
 import { notificationDisplay } from './standIns/notifications';
 import { createBrowserStorage } from './standIns/storage';
@@ -27,6 +28,7 @@ export const previewPlatform: Platform = {
   openDatabase: () => openDatabaseAsync('planeside.db'),
   preferenceStorage: createBrowserStorage('preferences'),
   secureStorage: createBrowserStorage('keychain'),
+  fileStorage,
 
   notifications: notificationDisplay,
   datePicker: { presentation: 'inline', Component: Calendar },

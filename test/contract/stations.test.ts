@@ -31,6 +31,16 @@ describe.each(await setUpBackends())('stations on $name', (backend) => {
     });
   });
 
+  it('answers not_found for an unknown diagram image', async () => {
+    const { api } = await backend.signUp();
+    await expect(api.fetchDiagramImage('0'.repeat(64))).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('refuses a diagram image without a session', async () => {
+    const request = backend.connectApi('expired').fetchDiagramImage('0'.repeat(64));
+    await expect(request).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
   it('keeps one favorite when it is added twice', async () => {
     const { api } = await backend.signUp();
     await api.addFavorite('ams');

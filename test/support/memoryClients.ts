@@ -2,6 +2,7 @@
 import { ConnectionError } from '@planeside/domain/errors';
 
 function copyAsJson(value) {
+  if (ArrayBuffer.isView(value)) return Uint8Array.from(value);
   return JSON.parse(JSON.stringify({ value })).value;
 }
 

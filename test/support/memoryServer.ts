@@ -26,7 +26,7 @@ function requireFound(value) {
   return value;
 }
 
-export function createMemoryServer({ stations = TEST_STATIONS } = {}) {
+export function createMemoryServer({ stations = TEST_STATIONS, diagramImages = new Map() } = {}) {
   const accounts = [];
   const accountByToken = new Map();
   const trips = new Map();
@@ -86,6 +86,7 @@ export function createMemoryServer({ stations = TEST_STATIONS } = {}) {
       requireFound(findStation(stationId));
       return { items: null, status: 'unset', asOf: null, credit: null, cacheMinutes: 0 };
     },
+    fetchDiagramImage: (_account, sha256) => requireFound(diagramImages.get(sha256)),
     listFavorites: (account) => [...account.favorites.values()],
     addFavorite(account, stationId) {
       requireFound(findStation(stationId));

@@ -29,6 +29,8 @@ export interface StationApi {
   fetchNetwork(etag: string | null): Promise<NetworkSnapshot | null>;
   fetchStation(stationId: string): Promise<StationDetail>;
   fetchGuide(stationId: string): Promise<Guide>;
+  /** The WebP image with the given hash. The caller verifies the content. */
+  fetchDiagramImage(sha256: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>>;
   listFavorites(): Promise<Favorite[]>;
   addFavorite(stationId: string): Promise<void>;
   removeFavorite(stationId: string): Promise<void>;

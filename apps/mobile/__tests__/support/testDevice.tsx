@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { buildSubmission, createEmail, TEST_PASSWORD } from '../../../../test/support/fixtures';
 import { createMemoryApi, createScriptedChannel, TRANSPORTS } from '../../../../test/support/memoryClients';
+import { createMemoryFileStorage } from '../../../../test/support/memoryFiles';
 import { createMemoryServer } from '../../../../test/support/memoryServer';
 import { openSqlJsDatabase } from '../../../../test/support/sqlJsDatabase';
 import { App } from '../../App';
@@ -66,6 +67,7 @@ export async function createTestDevice({ server = createMemoryServer(), platform
     openDatabase: async () => database,
     preferenceStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    fileStorage: createMemoryFileStorage(),
     notifications: createNotificationSpy(),
     crashReporter: { recordError: jest.fn() },
     generateId: randomUUID,

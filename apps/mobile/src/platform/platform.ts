@@ -2,6 +2,7 @@
 import type { PlanesideApi } from '@planeside/domain/api';
 import type { NotificationChannel } from '@planeside/domain/notification';
 import type { ComponentType } from 'react';
+import type { FileStorage } from './fileStorage';
 
 export type Unsubscribe = () => void;
 
@@ -83,6 +84,7 @@ export interface Platform {
   openDatabase(): Promise<SqlDatabase>;
   preferenceStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  fileStorage: FileStorage;
 
   notifications: NotificationDisplay;
   datePicker: DatePicker;

@@ -3,6 +3,7 @@ import type { PlanesideApi } from '@planeside/domain/api';
 import type { InboxPage } from '@planeside/domain/notification';
 import type { Trip } from '@planeside/domain/trip';
 import type { Platform } from '../platform/platform';
+import { loadDiagramCache } from './diagrams/diagramCache';
 import { reportFailure, runInBackground } from './errorReporting';
 import { applyFavoriteChange, FAVORITES_KEY } from './favorites';
 import { INBOX_KEY, markRead } from './inbox';
@@ -14,7 +15,7 @@ import { loadResponseCache } from './responseCache';
 import { pruneOldTrips } from './tripReplica';
 
 interface AccountOptions {
-  platform: Pick<Platform, 'openDatabase' | 'crashReporter' | 'generateId'>;
+  platform: Pick<Platform, 'openDatabase' | 'fileStorage' | 'crashReporter' | 'generateId'>;
   userId: string;
   token: string;
   /** A client bound to `token`. */
@@ -32,8 +33,16 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
   const { signal } = controller;
   const onError = (operation: string, error: unknown) => reportFailure(platform, operation, error);
 
-  const [cache, trips, queues] = await Promise.all([
+  const [cache, diagrams, trips, queues] = await Promise.all([
     loadResponseCache({ table: openRecordTable(database, 'cache', userId), signal, onError }),
+    loadDiagramCache({
+      table: openRecordTable(database, 'diagrams', userId),
+      files: platform.fileStorage,
+      api,
+      signal,
+      getNow,
+      onError,
+    }),
     loadRecordStore<Trip>(openRecordTable(database, 'trips', userId), signal),
     loadRecordStore<Operation[]>(openRecordTable(database, 'outbox', userId)),
   ]);
@@ -57,6 +66,7 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
     token,
     api,
     cache,
+    diagrams,
     trips,
     outbox,
     /** Aborted by `close`. */
@@ -64,7 +74,14 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
     /** Stops sending and storing responses. */
     close: () => controller.abort(),
     /** Deletes what can be fetched again, and keeps drafts and the outbox. */
-    clearCachedData: () => deleteUserRecords(database, userId, ['cache', 'trips']),
-    clearAllData: () => deleteUserRecords(database, userId),
+    async clearCachedData() {
+      await Promise.all([
+        diagrams.store.deleteAll(),
+        deleteUserRecords(database, userId, ['cache', 'trips']),
+      ]);
+    },
+    async clearAllData() {
+      await Promise.all([diagrams.store.deleteAll(), deleteUserRecords(database, userId)]);
+    },
   };
 }

@@ -3,7 +3,7 @@ import type { PlanesideApi } from '@planeside/domain/api';
 import type { Page } from '@planeside/domain/page';
 import type { Favorite, StationDetail } from '@planeside/domain/station';
 import type { ApiOptions } from '../platform/platform';
-import { createHttpTransport } from './httpTransport';
+import { BINARY_RESPONSE_CONFIG, createHttpTransport } from './httpTransport';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
@@ -41,6 +41,15 @@ export function createHttpApi(baseUrl: string, options: ApiOptions): PlanesideAp
     },
     fetchStation: (stationId) => getJson(getStationPath(stationId)),
     fetchGuide: (stationId) => getJson(`${getStationPath(stationId)}/guide`),
+    async fetchDiagramImage(sha256, signal) {
+      const { data } = await sendRequest<ArrayBuffer>({
+        ...BINARY_RESPONSE_CONFIG,
+        url: `/diagrams/${encodeURIComponent(sha256)}.webp`,
+        timeout: DOWNLOAD_TIMEOUT_MS,
+        signal,
+      });
+      return new Uint8Array(data);
+    },
     listFavorites: async () => (await getJson<Page<Favorite>>('/favorites')).items,
     addFavorite: (stationId) => sendJson('PUT', getFavoritePath(stationId)),
     removeFavorite: (stationId) => sendJson('DELETE', getFavoritePath(stationId)),

@@ -6,6 +6,15 @@ import type { ApiOptions } from '../platform/platform';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
+/** For a route that answers with bytes. The API's errors are JSON there too. */
+export const BINARY_RESPONSE_CONFIG: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  transformResponse(body: ArrayBuffer, headers, status = 0): unknown {
+    const isApiError = status >= 400 && headers.has(SERVER_TIME_HEADER);
+    return isApiError ? JSON.parse(new TextDecoder().decode(body)) : body;
+  },
+};
+
 /** `Retry-After` holds either a number of seconds or an HTTP date. */
 function readRetryAfterSeconds(response: AxiosResponse): number | undefined {
   const header = String(response.headers['retry-after']);

@@ -1,13 +1,14 @@
 /** The device's SQLite schema: one table of JSON records for each kind of data, partitioned by user. */
 import type { SqlDatabase } from '../platform/platform';
 
-const TABLE_NAMES = ['cache', 'trips', 'outbox', 'drafts'] as const;
+const TABLE_NAMES = ['cache', 'trips', 'outbox', 'drafts', 'diagrams'] as const;
 type TableName = (typeof TABLE_NAMES)[number];
 
 /** Entry N takes the database from `user_version` N to N + 1. Never change a released entry. */
 const MIGRATIONS = [
   `create table cache (user_id text not null, key text not null, json text not null, primary key (user_id, key));
    create table trips (user_id text not null, key text not null, json text not null, primary key (user_id, key));
+   create table diagrams (user_id text not null, key text not null, json text not null, primary key (user_id, key));
    create table outbox (user_id text not null, key text not null, json text not null, primary key (user_id, key));
    create table drafts (user_id text not null, key text not null, json text not null, primary key (user_id, key));`,
 ];

@@ -23,6 +23,9 @@ const LIGHT_PALETTE = {
   fieldBorder: '#8593a8',
   scrim: 'rgba(15, 23, 42, 0.55)',
   shadow: 'rgba(15, 23, 42, 0.18)',
+  dayDiagram: '#ffffff',
+  nightChart: '#000000',
+  nightRunwayDiagram: '#070b14',
 
   text: '#1e293b',
   secondary: '#5b6b82',

@@ -9,6 +9,7 @@ import { Share } from 'react-native';
 import type { Platform } from '../platform';
 import { subscribeToConnectivity } from './connectivity';
 import { datePicker } from './datePicker';
+import { fileStorage } from './fileStorage';
 import { notificationDisplay } from './notificationDisplay';
 import { secureStorage } from './secureStorage';
 
@@ -19,6 +20,7 @@ export function createDeviceModules(apiUrl: string): Omit<Platform, 'createApi' 
     openDatabase: () => openDatabaseAsync('planeside.db'),
     preferenceStorage: AsyncStorage,
     secureStorage,
+    fileStorage,
 
     notifications: notificationDisplay,
     datePicker,
