@@ -6,6 +6,7 @@ import { createKey, revokeKey } from '../apps/server/src/services/backOfficeKeys
 import { redrawRunwayDiagrams } from '../apps/server/src/services/diagrams/runwayDiagrams';
 import { importNetwork } from '../apps/server/src/services/network/importNetwork';
 import { startMailCatcher } from './mailCatcher';
+import { startSourceStandIns } from './sources/server';
 import { publishSampleDiagrams } from './sampleDiagrams';
 
 const SAMPLE_NETWORK_DIRECTORY = fileURLToPath(new URL('network', import.meta.url));
@@ -25,10 +26,12 @@ export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 export async function startStack({ databaseUrl, host, apiUrl, environment }: StackOptions) {
   const mail = await startMailCatcher();
+  const sources = await startSourceStandIns();
   const server = await startServer(
     readSettings(serverSettingsSchema, {
       MAIL_FROM: 'Planeside <no-reply@fbo.example>',
       LOG_LEVEL: 'warn',
+      ...sources.environment,
       ...environment,
       SMTP_URL: mail.smtpUrl,
       DATABASE_URL: databaseUrl,
@@ -50,7 +53,8 @@ export async function startStack({ databaseUrl, host, apiUrl, environment }: Sta
 
   async function stop(): Promise<void> {
     await server.stop();
+    await sources.stop();
     await mail.stop();
   }
-  return { apiUrl, databaseUrl, database, mail, backOfficeKey, stop };
+  return { apiUrl, databaseUrl, database, mail, sources, backOfficeKey, stop };
 }

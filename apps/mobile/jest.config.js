@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@legendapp',
   '@shopify/flash-list',
   'standard-navigation',
+  'metar-taf-parser',
 ];
 
 module.exports = {

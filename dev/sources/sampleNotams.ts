@@ -1,7 +1,7 @@
 /** Invented NOTAMs, dated around the current day, in the wire format of the FAA's NOTAM service. */
 import { DAY_MS, HOUR_MS } from '@planeside/domain/time';
+import { roundDown } from './reportTimes';
 import { isUsAirport, type SampleAirport } from './sampleAirports';
-import { roundDown } from './sampleReports';
 
 interface SampleNotice {
   text: string;

@@ -1,6 +1,7 @@
 /** Writes the invented weather as METARs, TAFs and an hourly forecast, in each region's own units. */
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@planeside/domain/time';
 import { HPA_PER_INHG, KNOTS_PER_MPS } from '@planeside/domain/weatherConditions';
+import { formatDayRange, formatDayTime, roundDown } from './reportTimes';
 import { isUsAirport, type SampleAirport } from './sampleAirports';
 import { getModelWeather, PHASE_MS, type ModelWeather } from './weatherModel';
 
@@ -8,22 +9,8 @@ const METAR_INTERVAL_MS = 30 * MINUTE_MS;
 const TAF_PHASE_COUNT = 5;
 const FORECAST_HOUR_COUNT = 25;
 
-export function roundDown(timeMs: number, stepMs: number): number {
-  return timeMs - (timeMs % stepMs);
-}
-
 function padNumber(value: number, length: number): string {
   return String(Math.round(value)).padStart(length, '0');
-}
-
-/** `DDHHMM` */
-export function formatDayTime(timeMs: number): string {
-  return new Date(timeMs).toISOString().slice(8, 16).replace(/\D/g, '');
-}
-
-/** `DDHH/DDHH` */
-export function formatDayRange(fromMs: number, toMs: number): string {
-  return `${formatDayTime(fromMs).slice(0, 4)}/${formatDayTime(toMs).slice(0, 4)}`;
 }
 
 function usesStatuteMiles(airport: SampleAirport): boolean {

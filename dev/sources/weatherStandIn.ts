@@ -2,9 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@planeside/domain/time';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { roundDown } from './reportTimes';
 import { loadSampleAirports } from './sampleAirports';
 import { buildNotamReply, listSampleNotams } from './sampleNotams';
-import { buildForecastReply, buildMetarReply, buildTafReply, roundDown } from './sampleReports';
+import { buildForecastReply, buildMetarReply, buildTafReply } from './sampleReports';
 
 interface SourceReply {
   status?: number;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { TEST_STATIONS } from '../support/fixtures';
+import { buildUnsetWeather, TEST_STATIONS } from '../support/fixtures';
 import { setUpBackends } from './backends';
 
 describe.each(await setUpBackends())('stations on $name', (backend) => {
@@ -39,6 +39,14 @@ describe.each(await setUpBackends())('stations on $name', (backend) => {
   it('refuses a diagram image without a session', async () => {
     const request = backend.connectApi('expired').fetchDiagramImage('0'.repeat(64));
     await expect(request).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it('returns weather without parts when no source is set', async () => {
+    const { api } = await backend.signUp();
+    expect(await api.fetchWeather('ams')).toEqual({
+      ...buildUnsetWeather('EHAM'),
+      fetchedAt: expect.any(String),
+    });
   });
 
   it('keeps one favorite when it is added twice', async () => {

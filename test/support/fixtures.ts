@@ -113,3 +113,18 @@ export function buildSubmission(overrides = {}) {
     ...overrides,
   };
 }
+
+/** The weather report of a server that has no weather source. */
+export function buildUnsetWeather(stationIcao) {
+  const parts = { metar: null, taf: null, notams: null, forecast: null };
+  const status = { metar: 'unset', taf: 'unset', notams: 'unset', forecast: 'unset' };
+  return {
+    stationIcao,
+    metarRaw: null,
+    tafRaw: null,
+    ...parts,
+    asOf: parts,
+    status,
+    fetchedAt: getTimeFromNow(0),
+  };
+}

@@ -8,7 +8,7 @@ import { profileUpdateSchema } from '@planeside/domain/profile';
 import { applyProfileUpdate } from '@planeside/domain/profileRules';
 import { addFlightEvent, applyCommand, createTrip } from '@planeside/domain/tripLifecycle';
 import { isTripUpcoming } from '@planeside/domain/tripRules';
-import { TEST_STATIONS } from './fixtures';
+import { buildUnsetWeather, TEST_STATIONS } from './fixtures';
 
 const EMPTY_PROFILE = {
   emailVerified: false,
@@ -26,7 +26,11 @@ function requireFound(value) {
   return value;
 }
 
-export function createMemoryServer({ stations = TEST_STATIONS, diagramImages = new Map() } = {}) {
+export function createMemoryServer({
+  stations = TEST_STATIONS,
+  diagramImages = new Map(),
+  weatherByStationId = {},
+} = {}) {
   const accounts = [];
   const accountByToken = new Map();
   const trips = new Map();
@@ -87,6 +91,8 @@ export function createMemoryServer({ stations = TEST_STATIONS, diagramImages = n
       return { items: null, status: 'unset', asOf: null, credit: null, cacheMinutes: 0 };
     },
     fetchDiagramImage: (_account, sha256) => requireFound(diagramImages.get(sha256)),
+    fetchWeather: (_account, stationId) =>
+      weatherByStationId[stationId] ?? buildUnsetWeather(requireFound(findStation(stationId)).icao),
     listFavorites: (account) => [...account.favorites.values()],
     addFavorite(account, stationId) {
       requireFound(findStation(stationId));

@@ -7,6 +7,7 @@ import type { Amendment, Submission } from './prearrival';
 import type { Profile, ProfileUpdate } from './profile';
 import type { Favorite, StationDetail } from './station';
 import type { Trip } from './trip';
+import type { WeatherReport } from './weather';
 
 export interface NetworkSnapshot {
   etag: string | null;
@@ -31,6 +32,7 @@ export interface StationApi {
   fetchGuide(stationId: string): Promise<Guide>;
   /** The WebP image with the given hash. The caller verifies the content. */
   fetchDiagramImage(sha256: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>>;
+  fetchWeather(stationId: string): Promise<WeatherReport>;
   listFavorites(): Promise<Favorite[]>;
   addFavorite(stationId: string): Promise<void>;
   removeFavorite(stationId: string): Promise<void>;

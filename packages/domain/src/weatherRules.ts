@@ -12,6 +12,10 @@ export const LIFETIME_MS_BY_PART: Record<WeatherPart, number> = {
 const METAR_STALE_AFTER_MS = 2 * HOUR_MS;
 const PENDING_RETRY_DELAY_MS = 5 * SECOND_MS;
 const FAILED_RETRY_DELAY_MS = MINUTE_MS;
+/** Time for the refresh that starts when a part expires, so that no warning flashes meanwhile. */
+const REFRESH_GRACE_MS = 30 * SECOND_MS;
+
+type ReportTimes = Pick<WeatherReport, 'asOf' | 'status'>;
 
 /** A METAR ages from its observation, however recently it was fetched. */
 export function isMetarStale({ observedAt }: Pick<Metar, 'observedAt'>, now: Instant): boolean {
@@ -23,11 +27,12 @@ export function getRemainingLifetimeMs(part: WeatherPart, asOf: Instant | null, 
   return asOf === null ? 0 : toEpochMs(asOf) + LIFETIME_MS_BY_PART[part] - toEpochMs(now);
 }
 
+export function isPartOutdated({ asOf, status }: ReportTimes, part: WeatherPart, now: Instant): boolean {
+  return status[part] !== 'current' || getRemainingLifetimeMs(part, asOf[part], now) < -REFRESH_GRACE_MS;
+}
+
 /** How long after `receivedAt` a device should fetch `report` again. */
-export function getRefreshDelayMs(
-  report: Pick<WeatherReport, 'asOf' | 'status'>,
-  receivedAt: Instant,
-): number {
+export function getRefreshDelayMs(report: ReportTimes, receivedAt: Instant): number {
   const delaysMs = WEATHER_PARTS.map((part) => {
     const delayMsByStatus = {
       current: getRemainingLifetimeMs(part, report.asOf[part], receivedAt),

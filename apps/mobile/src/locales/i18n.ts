@@ -2,23 +2,27 @@
 import { createInstance } from 'i18next';
 import { account } from './en/account';
 import { common } from './en/common';
+import { conditions } from './en/conditions';
 import { contact } from './en/contact';
 import { delivery } from './en/delivery';
 import { inbox } from './en/inbox';
 import { profile } from './en/profile';
 import { station } from './en/station';
 import { stations } from './en/stations';
+import { weather } from './en/weather';
 
 const translation = {
   // One entry for each file in `en/`.
   account,
   common,
+  conditions,
   contact,
   delivery,
   inbox,
   profile,
   station,
   stations,
+  weather,
 };
 
 declare module 'i18next' {

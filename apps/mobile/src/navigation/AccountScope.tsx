@@ -4,12 +4,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ContactSheet } from '../components/contact/ContactSheet';
 import { AccountContext } from '../hooks/useAccount';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
+import { useWeatherPrefetch } from '../hooks/useWeather';
 import type { Account } from '../services/account';
 
 const DEFERRED_WORK_DELAY_MS = 300;
 
 /** Work that can wait until the first screen is drawn. */
 function DeferredWork() {
+  useWeatherPrefetch();
   return null;
 }
 

@@ -5,6 +5,7 @@ import { PendingScreen } from '../components/PendingScreen';
 import { useStation } from '../hooks/useNetwork';
 import { OverviewTab } from '../screens/stations/OverviewTab';
 import { StationFrame } from '../screens/stations/StationFrame';
+import { WeatherTab } from '../screens/stations/weather/WeatherTab';
 import type { RootScreenProps, StationTabParams } from './routes';
 import { StationTabBar } from './StationTabBar';
 
@@ -24,6 +25,7 @@ export function StationTabs({ route }: RootScreenProps<'Station'>) {
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
         <Tabs.Screen name="Overview">{() => <OverviewTab station={station} />}</Tabs.Screen>
+        <Tabs.Screen name="Weather">{() => <WeatherTab station={station} />}</Tabs.Screen>
       </Tabs.Navigator>
     </StationFrame>
   );

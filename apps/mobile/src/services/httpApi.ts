@@ -50,6 +50,7 @@ export function createHttpApi(baseUrl: string, options: ApiOptions): PlanesideAp
       });
       return new Uint8Array(data);
     },
+    fetchWeather: (stationId) => getJson(`${getStationPath(stationId)}/weather`),
     listFavorites: async () => (await getJson<Page<Favorite>>('/favorites')).items,
     addFavorite: (stationId) => sendJson('PUT', getFavoritePath(stationId)),
     removeFavorite: (stationId) => sendJson('DELETE', getFavoritePath(stationId)),

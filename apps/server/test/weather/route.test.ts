@@ -81,18 +81,6 @@ it('tells an airport without a TAF from a failed source', async () => {
   });
 });
 
-it('returns null parts when no source is set', async () => {
-  const { readWeather } = await sources.startServer({ METAR_TAF_URL: '', NOTAM_URL: '', FORECAST_URL: '' });
-
-  expect(await readWeather()).toMatchObject({
-    metarRaw: null,
-    tafRaw: null,
-    notams: null,
-    forecast: null,
-    status: { metar: 'unset', taf: 'unset', notams: 'unset', forecast: 'unset' },
-  });
-});
-
 it('calls no source without a session or for an unknown station', async () => {
   const { user, anonymous } = await sources.startServer();
   const responses = await Promise.all([
