@@ -1,6 +1,12 @@
 /** An in-memory server for the app's tests, built on the domain rules. The contract suite keeps it faithful. */
-import { randomUUID } from 'node:crypto';
-import { signInSchema, signUpSchema, userSchema } from '@planeside/domain/account';
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  codeRequestSchema,
+  passwordResetSchema,
+  signInSchema,
+  signUpSchema,
+  userSchema,
+} from '@planeside/domain/account';
 import { ApiError, createValidationError, parseInput } from '@planeside/domain/errors';
 import { describeFlightEvent, describeStationAnswer } from '@planeside/domain/inboxText';
 import { amendmentSchema, submissionSchema } from '@planeside/domain/prearrival';
@@ -50,6 +56,21 @@ export function createMemoryServer({
     return { token, user: userSchema.parse(account.profile) };
   }
 
+  function issueCode(account, purpose) {
+    account.codes[purpose] = String(randomInt(100_000, 1_000_000));
+  }
+
+  function redeemCode(account, purpose, code) {
+    if (account?.codes[purpose] !== code)
+      throw createValidationError({ code: 'This code is wrong or no longer valid.' });
+    delete account.codes[purpose];
+    account.profile = { ...account.profile, emailVerified: true };
+  }
+
+  function endSessions(account) {
+    for (const [token, owner] of accountByToken) if (owner === account) accountByToken.delete(token);
+  }
+
   function getOwnTrip({ profile }, tripId) {
     const trip = trips.get(tripId);
     return requireFound(trip?.userId === profile.id && trip);
@@ -60,7 +81,8 @@ export function createMemoryServer({
       const { email, password } = parseInput(signUpSchema, credentials);
       if (findAccount(email)) throw new ApiError('email_taken', 'This address already has an account.');
       const profile = { ...EMPTY_PROFILE, id: randomUUID(), email, createdAt: new Date().toISOString() };
-      accounts.push({ profile, password, favorites: new Map(), inbox: [] });
+      accounts.push({ profile, password, favorites: new Map(), inbox: [], codes: {} });
+      issueCode(accounts.at(-1), 'verify');
       return grantSession(accounts.at(-1));
     },
     signIn(credentials) {
@@ -70,10 +92,30 @@ export function createMemoryServer({
         throw new ApiError('invalid_credentials', 'Wrong e-mail address or password.');
       return grantSession(account);
     },
+    requestCode(request) {
+      const { email, purpose } = parseInput(codeRequestSchema, request);
+      if (findAccount(email)) issueCode(findAccount(email), purpose);
+    },
+    resetPassword(reset) {
+      const { email, code, password } = parseInput(passwordResetSchema, reset);
+      const account = findAccount(email);
+      redeemCode(account, 'reset', code);
+      account.password = password;
+      endSessions(account);
+      return grantSession(account);
+    },
   };
 
   /** Each takes the session's account first. */
   const sessionRoutes = {
+    verifyEmail(account, code) {
+      redeemCode(account, 'verify', code);
+      return account.profile;
+    },
+    deleteAccount(account) {
+      endSessions(account);
+      accounts.splice(accounts.indexOf(account), 1);
+    },
     fetchProfile: (account) => account.profile,
     saveProfile(account, update) {
       account.profile = applyProfileUpdate(
@@ -173,6 +215,7 @@ export function createMemoryServer({
       accountByToken.delete(token);
     },
 
+    getMailedCode: (email, purpose) => findAccount(email).codes[purpose],
     endAllSessions: () => accountByToken.clear(),
 
     subscribeToMessages(token, handler) {

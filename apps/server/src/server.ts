@@ -9,6 +9,7 @@ import { startBackgroundJobs } from './jobs/backgroundJobs';
 import { buildHttpServer } from './routes/httpServer';
 import { createCatalog } from './services/catalog';
 import type { ServerContext } from './services/context';
+import { createRateLimiter } from './services/rateLimiter';
 import { createSourceCache } from './services/sourceCache';
 
 export interface RunningServer {
@@ -27,7 +28,18 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const jobs = await startJobQueue(database, logger);
   const catalog = createCatalog({ settings, database, events, getNow });
   const sourceCache = createSourceCache(database, logger, getNow);
-  const context: ServerContext = { settings, logger, database, events, jobs, catalog, sourceCache, getNow };
+  const rateLimiter = createRateLimiter(database, settings.RATE_LIMIT_FACTOR);
+  const context: ServerContext = {
+    settings,
+    logger,
+    database,
+    events,
+    jobs,
+    catalog,
+    sourceCache,
+    rateLimiter,
+    getNow,
+  };
 
   const httpServer = await buildHttpServer(context);
   const url = await httpServer

@@ -27,6 +27,28 @@ export const signInSchema = z.object({
 });
 export type Credentials = z.infer<typeof signInSchema>;
 
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+const CODE_MESSAGE = `Enter the ${CODE_LENGTH} digits from the e-mail.`;
+
+/** Spaces and hyphens, as in a pasted `123 456`, are ignored. */
+const mailedCodeSchema = z
+  .string({ error: CODE_MESSAGE })
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE);
+
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  purpose: z.enum(['verify', 'reset'], 'Use verify or reset.'),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+export type CodePurpose = CodeRequest['purpose'];
+
+export const emailVerificationSchema = z.object({ code: mailedCodeSchema });
+
+export const passwordResetSchema = signUpSchema.extend({ code: mailedCodeSchema });
+export type PasswordReset = z.infer<typeof passwordResetSchema>;
+
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),

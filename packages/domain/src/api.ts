@@ -1,5 +1,5 @@
 /** The API as the app sees it. Every method rejects with an `ApiError` or a `ConnectionError`. */
-import type { Credentials, SessionGrant } from './account';
+import type { CodeRequest, Credentials, PasswordReset, SessionGrant } from './account';
 import type { Guide } from './guide';
 import type { InboxPage } from './notification';
 import type { Page } from './page';
@@ -21,6 +21,11 @@ export interface AccountApi {
   signUp(credentials: Credentials): Promise<SessionGrant>;
   signIn(credentials: Credentials): Promise<SessionGrant>;
   signOut(): Promise<void>;
+  /** Resolves whether or not the address has an account. */
+  requestCode(request: CodeRequest): Promise<void>;
+  verifyEmail(code: string): Promise<Profile>;
+  resetPassword(reset: PasswordReset): Promise<SessionGrant>;
+  deleteAccount(): Promise<void>;
   fetchProfile(): Promise<Profile>;
   saveProfile(update: ProfileUpdate): Promise<Profile>;
 }

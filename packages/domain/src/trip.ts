@@ -39,6 +39,13 @@ const tripTravelSchema = travelRequestSchema.extend({
 });
 export type TripTravel = z.infer<typeof tripTravelSchema>;
 
+export const NO_LOYALTY_DETAILS = {
+  hotelLoyaltyProgram: null,
+  hotelPreference: null,
+  carLoyaltyProgram: null,
+  carPreference: null,
+};
+
 export const tripSchema = requestContentSchema.extend({
   id: z.string(),
   /** `null` once the user has deleted the account. */

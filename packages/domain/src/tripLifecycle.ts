@@ -5,18 +5,12 @@ import type { LoyaltyProgram, Profile } from './profile';
 import { deriveReference } from './reference';
 import { applyChanges, diffRequest, toRequestContent } from './requestChanges';
 import { findRequestErrors, isCarRequested, isHotelRequested } from './requestRules';
-import type { FlightEvent, Trip, TripTravel } from './trip';
+import { NO_LOYALTY_DETAILS, type FlightEvent, type Trip, type TripTravel } from './trip';
+import { anonymizeTrip } from './tripAnonymization';
 import { assertTripOpen, getNextStatus, type TripAction } from './tripRules';
 
 /** The parts of the profile that a request copies. */
 export type Requester = Pick<Profile, 'id' | 'fullName' | 'phone' | 'company' | 'loyaltyPrograms'>;
-
-const NO_LOYALTY_DETAILS = {
-  hotelLoyaltyProgram: null,
-  hotelPreference: null,
-  carLoyaltyProgram: null,
-  carPreference: null,
-};
 
 function assertNoErrors(errors: FieldErrors): void {
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
@@ -108,6 +102,11 @@ function getNextUpdateTime(trip: Trip, now: Date): string {
   return new Date(Math.max(now.getTime(), Date.parse(trip.updatedAt) + 1)).toISOString();
 }
 
+/** A station can still answer a deleted user's trip, but its text may name the user and is not kept. */
+function preserveAnonymity(trip: Trip, updatedTrip: Trip): Trip {
+  return trip.userId === null ? anonymizeTrip(updatedTrip, new Set(trip.services)) : updatedTrip;
+}
+
 function isRepeatedCommand(trip: Trip, { id, action }: TripCommand): boolean {
   if (action === 'cancelled') return trip.status === 'cancelled';
   // Users and stations choose their keys independently, so each side has its own key space.
@@ -140,13 +139,13 @@ export function applyCommand(trip: Trip, command: TripCommand, now: Date): Trip 
   if (action === 'amended' && fieldChanges.length === 0) return trip;
 
   const time = getNextUpdateTime(trip, now);
-  return {
+  return preserveAnonymity(trip, {
     ...changedTrip,
     status,
     version: fieldChanges.length > 0 ? trip.version + 1 : trip.version,
     updatedAt: time,
     timeline: [...trip.timeline, { id, kind: action, time, message, changes: fieldChanges }],
-  };
+  });
 }
 
 /** Returns the trip with `event` in time order, or `trip` itself when the event's id is known. */
@@ -155,5 +154,5 @@ export function addFlightEvent(trip: Trip, event: Omit<FlightEvent, 'preArrivalI
   assertTripOpen(trip);
   const flightEvents = [...trip.flightEvents, { ...event, preArrivalId: trip.id }];
   flightEvents.sort((left, right) => Date.parse(left.time) - Date.parse(right.time));
-  return { ...trip, flightEvents, updatedAt: getNextUpdateTime(trip, now) };
+  return preserveAnonymity(trip, { ...trip, flightEvents, updatedAt: getNextUpdateTime(trip, now) });
 }

@@ -27,6 +27,10 @@ export function createHttpApi(baseUrl: string, options: ApiOptions): PlanesideAp
     signUp: (credentials) => sendJson('POST', '/auth/signup', credentials),
     signIn: (credentials) => sendJson('POST', '/auth/login', credentials),
     signOut: () => sendJson('POST', '/auth/logout'),
+    requestCode: (request) => sendJson('POST', '/auth/codes', request),
+    verifyEmail: (code) => sendJson('POST', '/auth/verify', { code }),
+    resetPassword: (reset) => sendJson('POST', '/auth/reset', reset),
+    deleteAccount: () => sendJson('DELETE', '/account'),
     fetchProfile: () => getJson('/profile'),
     saveProfile: (update) => sendJson('PUT', '/profile', update),
 

@@ -7,9 +7,10 @@ import { startLoop, type Stoppable } from './loop';
 
 interface JobPayloads {
   'trip-mail': { tripId: string };
+  'code-mail': { codeId: string };
 }
 type JobName = keyof JobPayloads;
-const JOB_NAMES: JobName[] = ['trip-mail'];
+const JOB_NAMES: JobName[] = ['trip-mail', 'code-mail'];
 
 export interface JobQueue {
   /** The jobs exist only if `transaction` commits. */

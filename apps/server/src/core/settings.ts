@@ -19,6 +19,7 @@ export const databaseSettingsSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, 'postgresql://user@host/planeside'),
 });
 
+const FACTOR_MESSAGE = 'must be a number above 0';
 const PORT_MESSAGE = 'must be a port number';
 const PULL_MESSAGE = 'must be a number of seconds, above 0 and at most 3600';
 
@@ -37,6 +38,7 @@ const serverVariablesSchema = databaseSettingsSchema.extend({
   TRUST_PROXY: z
     .union([z.stringbool().transform((isTrusted) => isTrusted && 'loopback,uniquelocal'), z.string()])
     .default(false),
+  RATE_LIMIT_FACTOR: z.coerce.number(FACTOR_MESSAGE).positive(FACTOR_MESSAGE).default(1),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),

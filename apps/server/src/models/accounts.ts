@@ -1,6 +1,7 @@
-/** Users with their profiles, and their sessions. */
+/** Users with their profiles, their sessions and their mailed codes. */
+import type { CodePurpose } from '@planeside/domain/account';
 import type { Aircraft, LoyaltyProgram } from '@planeside/domain/profile';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createTimestampColumn } from './columns';
 
 export const users = pgTable('users', {
@@ -34,4 +35,19 @@ export const sessions = pgTable(
     expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index('sessions_user_index').on(table.userId)],
+);
+
+/** A user's newest mailed code for each purpose. */
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    id: uuid().primaryKey(),
+    userId: createOwnerColumn(),
+    purpose: text().$type<CodePurpose>().notNull(),
+    /** `null` until the mail job has generated the code. */
+    codeHash: text(),
+    attemptCount: integer().notNull().default(0),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [uniqueIndex('mailed_codes_user_index').on(table.userId, table.purpose)],
 );

@@ -1,17 +1,31 @@
-/** Routes that start and end sessions, and the profile. */
-import { sessionGrantSchema, signInSchema, signUpSchema } from '@planeside/domain/account';
+/** Routes for sessions, mailed codes, the profile and account deletion. */
+import {
+  codeRequestSchema,
+  emailVerificationSchema,
+  passwordResetSchema,
+  sessionGrantSchema,
+  signInSchema,
+  signUpSchema,
+} from '@planeside/domain/account';
 import { profileSchema, profileUpdateSchema } from '@planeside/domain/profile';
-import { signIn, signOut, signUp } from '../services/accounts';
+import { z } from 'zod';
+import { deleteAccount } from '../services/accountDeletion';
+import { resetPassword, signIn, signOut, signUp, verifyEmail } from '../services/accounts';
+import { requestCode } from '../services/codes';
 import type { ServerContext } from '../services/context';
 import { getUserProfile, saveProfile } from '../services/profiles';
+import { createAuthLimitHook } from './rateLimits';
 import { NO_CONTENT, type Router } from './router';
 
 const tags = ['Account'];
 
 export function registerSignInRoutes(router: Router, context: ServerContext): void {
+  const onRequest = createAuthLimitHook(context);
+
   router.post(
     '/auth/signup',
     {
+      onRequest,
       schema: {
         tags,
         summary: 'Create an account',
@@ -24,8 +38,42 @@ export function registerSignInRoutes(router: Router, context: ServerContext): vo
 
   router.post(
     '/auth/login',
-    { schema: { tags, summary: 'Sign in', body: signInSchema, response: { 200: sessionGrantSchema } } },
+    {
+      onRequest,
+      schema: { tags, summary: 'Sign in', body: signInSchema, response: { 200: sessionGrantSchema } },
+    },
     (request) => signIn(context, request.body),
+  );
+
+  router.post(
+    '/auth/codes',
+    {
+      onRequest,
+      schema: {
+        tags,
+        summary: 'Mail a code, if the address has an account',
+        body: codeRequestSchema,
+        response: { 202: z.object({}).describe('Accepted') },
+      },
+    },
+    async (request, reply) => {
+      await requestCode(context, request.body);
+      return reply.code(202).send({});
+    },
+  );
+
+  router.post(
+    '/auth/reset',
+    {
+      onRequest,
+      schema: {
+        tags,
+        summary: 'Set a new password with a mailed code, and end all other sessions',
+        body: passwordResetSchema,
+        response: { 200: sessionGrantSchema },
+      },
+    },
+    (request) => resetPassword(context, request.body),
   );
 }
 
@@ -35,6 +83,28 @@ export function registerAccountRoutes(router: Router, context: ServerContext): v
     { schema: { tags, summary: 'End this session', response: NO_CONTENT } },
     async (request, reply) => {
       await signOut(context, request.session);
+      return reply.code(204).send();
+    },
+  );
+
+  router.post(
+    '/auth/verify',
+    {
+      schema: {
+        tags,
+        summary: 'Confirm the e-mail address with a mailed code',
+        body: emailVerificationSchema,
+        response: { 200: profileSchema },
+      },
+    },
+    (request) => verifyEmail(context, request.session.userId, request.body.code),
+  );
+
+  router.delete(
+    '/account',
+    { schema: { tags, summary: 'Delete the account and anonymize its trips', response: NO_CONTENT } },
+    async (request, reply) => {
+      await deleteAccount(context, request.session.userId);
       return reply.code(204).send();
     },
   );

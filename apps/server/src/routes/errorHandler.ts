@@ -2,6 +2,7 @@
 import { ApiError } from '@planeside/domain/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { createDeletedAccountError } from '../services/profiles';
 
 export const BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -20,6 +21,12 @@ function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
+/** Whether a write broke a foreign key to `users`, as one that races its account's deletion does. */
+function isUserMissing(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return error.constraint?.endsWith('_users_id_fk') === true;
+  return error instanceof Error && isUserMissing(error.cause);
+}
+
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500 } = error;
@@ -28,6 +35,7 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   }
   if (statusCode === 415) return new ApiError('unsupported_media_type', 'Send the body as application/json.');
   if (statusCode < 500) return new ApiError('bad_request', 'The URL or the JSON body is malformed.');
+  if (isUserMissing(error)) return createDeletedAccountError();
   if (isDatabaseUnavailable(error))
     return new ApiError('unavailable', 'Planeside is busy. Try again shortly.');
   return new ApiError('internal_error', 'Something went wrong on our side. Try again shortly.');

@@ -17,6 +17,7 @@ import { registerGuideRoute } from './guide';
 import { registerHealthRoute } from './health';
 import { registerInboxRoutes } from './inbox';
 import { registerLiveUpdates } from './liveUpdates';
+import { limitWrites } from './rateLimits';
 import type { Router } from './router';
 import { registerFavoriteRoutes, registerStationRoutes } from './stations';
 import { registerTripRoutes } from './trips';
@@ -94,6 +95,7 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
 
   await router.register((userRouter: Router, _options, done) => {
     requireSession(userRouter, context);
+    limitWrites(userRouter, context);
     registerAccountRoutes(userRouter, context);
     registerStationRoutes(userRouter, context);
     registerDiagramRoutes(userRouter, context);

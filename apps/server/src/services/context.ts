@@ -5,6 +5,7 @@ import type { JobQueue } from '../core/jobQueue';
 import type { Logger } from '../core/logger';
 import type { Settings } from '../core/settings';
 import type { Catalog } from './catalog';
+import type { RateLimiter } from './rateLimiter';
 import type { SourceCache } from './sourceCache';
 
 export interface ServerContext {
@@ -15,5 +16,6 @@ export interface ServerContext {
   jobs: JobQueue;
   catalog: Catalog;
   sourceCache: SourceCache;
+  rateLimiter: RateLimiter;
   getNow: () => Date;
 }

@@ -12,21 +12,30 @@ export function toUser({ id, email, emailVerified, fullName, phone, company, cre
   return { id, email, emailVerified, fullName, phone, company, createdAt: createdAt.toISOString() };
 }
 
-function toProfile(row: UserRow | undefined): Profile {
-  if (!row) throw new ApiError('unauthorized', 'This account no longer exists.');
+/** For a request that was authenticated just before its account was deleted. */
+export function createDeletedAccountError(): ApiError {
+  return new ApiError('unauthorized', 'This account no longer exists.');
+}
+
+export function requireUser(row: UserRow | undefined): UserRow {
+  if (!row) throw createDeletedAccountError();
+  return row;
+}
+
+function toProfile(row: UserRow): Profile {
   const { preferenceNotes, aircraft, loyaltyPrograms, profileVersion } = row;
   return { ...toUser(row), preferenceNotes, aircraft, loyaltyPrograms, version: profileVersion };
 }
 
 export async function getUserProfile(database: Database, userId: string): Promise<Profile> {
   const [row] = await database.select().from(users).where(eq(users.id, userId));
-  return toProfile(row);
+  return toProfile(requireUser(row));
 }
 
 export function saveProfile(database: Database, userId: string, update: ProfileUpdate): Promise<Profile> {
   return runTransaction(database, async (transaction) => {
     const [row] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
-    const profile = applyProfileUpdate(toProfile(row), update, randomUUID);
+    const profile = applyProfileUpdate(toProfile(requireUser(row)), update, randomUUID);
     const { fullName, phone, company, preferenceNotes, aircraft, loyaltyPrograms, version } = profile;
     await transaction
       .update(users)
