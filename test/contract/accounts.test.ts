@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createWrongCode } from '../support/mailedCodes';
 import { setUpBackends } from './backends';
 
 describe.each(await setUpBackends())('accounts on $name', (backend) => {
@@ -26,6 +27,35 @@ describe.each(await setUpBackends())('accounts on $name', (backend) => {
     const { api } = await backend.signUp();
     await api.signOut();
     await expect(api.fetchProfile()).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it('confirms the address with the code mailed at sign-up', async () => {
+    const { api, credentials } = await backend.signUp();
+    const profile = await api.verifyEmail(await backend.waitForCode(credentials.email, 'verify'));
+    expect(profile.emailVerified).toBe(true);
+  });
+
+  it('refuses a wrong code on the code field', async () => {
+    const { api, credentials } = await backend.signUp();
+    const wrongCode = createWrongCode(await backend.waitForCode(credentials.email, 'verify'));
+    await expect(api.verifyEmail(wrongCode)).rejects.toMatchObject({ fields: { code: expect.any(String) } });
+  });
+
+  it('ends other sessions at a password reset', async () => {
+    const { api, credentials } = await backend.signUp();
+    const { email } = credentials;
+    await backend.connectApi().requestCode({ email, purpose: 'reset' });
+    const code = await backend.waitForCode(email, 'reset');
+    await backend.connectApi().resetPassword({ email, code, password: 'a new password' });
+    await expect(api.fetchProfile()).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+
+  it('refuses the credentials of a deleted account', async () => {
+    const { api, credentials } = await backend.signUp();
+    await api.deleteAccount();
+    await expect(backend.connectApi().signIn(credentials)).rejects.toMatchObject({
+      code: 'invalid_credentials',
+    });
   });
 
   it('makes the only aircraft the default', async () => {

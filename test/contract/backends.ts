@@ -2,6 +2,7 @@
 import { vi } from 'vitest';
 import { createHttpApi } from '../../apps/mobile/src/services/httpApi';
 import { createSocketChannel } from '../../apps/mobile/src/services/socketChannel';
+import { waitForCode } from '../../apps/server/test/accounts/support';
 import { createBackOfficeClient } from '../../dev/backOfficeClient';
 import { createEmail, TEST_PASSWORD } from '../support/fixtures';
 import { createMemoryApi, createScriptedChannel, TRANSPORTS } from '../support/memoryClients';
@@ -15,6 +16,7 @@ function createMemoryBackend() {
     name: 'the in-memory server',
     connectApi: (token) => createMemoryApi(server, network, { token }),
     backOffice: server.backOffice,
+    waitForCode: async (email, purpose) => server.getMailedCode(email, purpose),
     async connectChannel(token) {
       const channel = createScriptedChannel(server, network);
       channel.register(token);
@@ -29,6 +31,7 @@ async function createRealBackend() {
     name: 'the real server',
     connectApi: (token) => createHttpApi(server.url, { token, onReachable: vi.fn(), onUnreachable: vi.fn() }),
     backOffice: createBackOfficeClient(server.url, (await server.createBackOffice()).token),
+    waitForCode: (email, purpose) => waitForCode(server, email, purpose),
     async connectChannel(token) {
       const channel = createSocketChannel(server.url);
       channel.register(token);
