@@ -4,7 +4,7 @@ import { getDistanceM, type Coordinates } from '@planeside/domain/geo';
 import type { Runway } from '@planeside/domain/station';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../core/database';
-import { groupBy } from '../../core/groupBy';
+import { groupBy } from '@planeside/domain/groupBy';
 import { stations, type StationRow } from '../../models/stations';
 
 export interface Airport {
@@ -22,7 +22,9 @@ export const AIRPORT_RADIUS_M = 3500;
 /** Stations that share an airport each list its runways, in either direction. */
 function mergeRunways(runways: Runway[]): Runway[] {
   const getName = (runway: Runway) => [runway.end1, runway.end2].sort().join('/');
-  const runwayByName = new Map(runways.map((runway) => [getName(runway), runway]));
+  // Public data sometimes gives both ends one position, which has no direction to draw.
+  const drawableRunways = runways.filter((runway) => getDistanceM(...getRunwayEnds(runway)) > 0);
+  const runwayByName = new Map(drawableRunways.map((runway) => [getName(runway), runway]));
   return [...runwayByName.values()].sort((left, right) => getName(left).localeCompare(getName(right), 'en'));
 }
 

@@ -2,7 +2,7 @@
 import { findEditionInForce, hasEditionBegun, type DiagramEdition } from '@planeside/domain/diagram';
 import type { StationDetail } from '@planeside/domain/station';
 import type { Database } from '../../core/database';
-import { groupBy } from '../../core/groupBy';
+import { groupBy } from '@planeside/domain/groupBy';
 import type { ImageDigest } from '../../models/diagrams';
 import { listEditions, type EditionSummary } from './storage';
 

@@ -3,7 +3,7 @@ import { findEditionInForce } from '@planeside/domain/diagram';
 import pMap from 'p-map';
 import type { Database } from '../../core/database';
 import { publishEvent } from '../../core/eventBus';
-import { groupBy } from '../../core/groupBy';
+import { groupBy } from '@planeside/domain/groupBy';
 import { computeAirportHash, listAirports, type Airport } from './airports';
 import {
   deleteEditions,

@@ -1,5 +1,5 @@
 /** The rules that span rows: unique station ids, known stations, and both contacts for each station. */
-import { groupBy } from '../../core/groupBy';
+import { groupBy } from '@planeside/domain/groupBy';
 import { CONTACT_ROLES, toStationKey } from './cells/text';
 import { parseRecord } from './parseRecord';
 import { quoteText, type ProblemLog } from './problems';

@@ -1,5 +1,5 @@
 /** Places taxiway letters on their centerlines. */
-import { groupBy } from '../../../core/groupBy';
+import { groupBy } from '@planeside/domain/groupBy';
 import { clampValue, getDistance, type Point } from './geometry';
 import { createLabel, type LabelPlacer } from './labels';
 import type { Sheet } from './sheet';
