@@ -106,7 +106,8 @@ export function describeRequest(content: RequestContent & { travel: Partial<Trip
     { label: 'Car', value: isCarRequested(travel) ? car : '' },
     { label: 'Catering', value: travel.catering ?? '' },
     { label: 'Notes', value: content.notes ?? '' },
-    { label: 'Contact', value: joinParts(content.contactName, content.contactCompany, content.contactPhone) },
+    { label: 'Contact', value: joinParts(content.contactName, content.contactCompany) },
+    { label: 'Phone', value: content.contactPhone ?? '' },
   ].filter((row) => row.value !== '');
 }
 

@@ -27,13 +27,14 @@ export function MissingData({
 }
 
 /** Dates cached data while it cannot be refreshed. Renders nothing otherwise. */
-export function AsOfNotice({ state }: { state: ResourceState<unknown> }) {
+export function AsOfNotice({ state, isStrip }: { state: ResourceState<unknown>; isStrip?: boolean }) {
   const { t } = useTranslation();
   const now = useNow();
   const isOnline = useConnectionStore((connection) => connection.isOnline);
   if (state.data === undefined || (isOnline && !state.failure)) return null;
   return (
     <Notice
+      isStrip={isStrip}
       tone="neutral"
       icon="history"
       text={t('common.asOf', { time: formatTimestamp(state.fetchedAt, now) })}

@@ -8,10 +8,9 @@ import {
   type ProfileEdit,
   type SectionValues,
 } from '../services/profileEdits';
+import { PROFILE_KEY } from '../services/account';
 import { useAccount } from './useAccount';
 import { useResource } from './useResource';
-
-const PROFILE_KEY = 'profile';
 
 export function useProfile() {
   const { api, cache } = useAccount();

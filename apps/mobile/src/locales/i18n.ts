@@ -7,9 +7,11 @@ import { contact } from './en/contact';
 import { delivery } from './en/delivery';
 import { inbox } from './en/inbox';
 import { profile } from './en/profile';
+import { prearrival } from './en/prearrival';
 import { station } from './en/station';
 import { stations } from './en/stations';
 import { weather } from './en/weather';
+import { trips } from './en/trips';
 
 const translation = {
   // One entry for each file in `en/`.
@@ -19,10 +21,12 @@ const translation = {
   contact,
   delivery,
   inbox,
+  prearrival,
   profile,
   station,
   stations,
   weather,
+  trips,
 };
 
 declare module 'i18next' {

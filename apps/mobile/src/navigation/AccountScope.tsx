@@ -3,8 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ContactSheet } from '../components/contact/ContactSheet';
 import { AccountContext } from '../hooks/useAccount';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { useWeatherPrefetch } from '../hooks/useWeather';
+import { useUnsentReminders } from '../hooks/useUnsentReminders';
 import type { Account } from '../services/account';
 
 const DEFERRED_WORK_DELAY_MS = 300;
@@ -12,6 +15,9 @@ const DEFERRED_WORK_DELAY_MS = 300;
 /** Work that can wait until the first screen is drawn. */
 function DeferredWork() {
   useWeatherPrefetch();
+  useLiveUpdates();
+  useNotificationTaps();
+  useUnsentReminders();
   return null;
 }
 

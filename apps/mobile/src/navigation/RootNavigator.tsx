@@ -6,9 +6,14 @@ import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { ChooseStationScreen } from '../screens/prearrival/ChooseStationScreen';
+import { ConfirmationScreen } from '../screens/prearrival/ConfirmationScreen';
+import { EditTripScreen } from '../screens/prearrival/EditTripScreen';
+import { PreArrivalScreen } from '../screens/prearrival/PreArrivalScreen';
 import { AircraftScreen } from '../screens/profile/AircraftScreen';
 import { ContactDetailsScreen } from '../screens/profile/ContactDetailsScreen';
 import { LoyaltyProgramScreen } from '../screens/profile/LoyaltyProgramScreen';
+import { TripScreen } from '../screens/trips/TripScreen';
 import { useSessionStore } from '../stores/session';
 import { PALETTES } from '../theme/palette';
 import { AccountScope } from './AccountScope';
@@ -57,6 +62,12 @@ function RootStack() {
             getComponent={() => StationTabs}
             getId={({ params }) => params.stationId}
           />
+
+          <Stack.Screen name="ChooseStation" getComponent={() => ChooseStationScreen} />
+          <Stack.Screen name="PreArrival" getComponent={() => PreArrivalScreen} />
+          <Stack.Screen name="Confirmation" getComponent={() => ConfirmationScreen} />
+          <Stack.Screen name="Trip" getComponent={() => TripScreen} />
+          <Stack.Screen name="EditTrip" getComponent={() => EditTripScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>

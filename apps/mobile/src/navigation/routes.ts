@@ -2,10 +2,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export const TRIP_LISTS = ['upcoming', 'past', 'drafts'] as const;
+
 export type HomeTabParams = {
   Stations: undefined;
   Favorites: undefined;
-  Trips: undefined;
+  Trips: { list?: (typeof TRIP_LISTS)[number] } | undefined;
   Inbox: undefined;
   Profile: undefined;
 };

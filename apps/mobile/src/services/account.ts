@@ -8,11 +8,14 @@ import { reportFailure, runInBackground } from './errorReporting';
 import { applyFavoriteChange, FAVORITES_KEY } from './favorites';
 import { INBOX_KEY, markRead } from './inbox';
 import { deleteUserRecords, migrateLocalDatabase, openRecordTable } from './localDatabase';
-import type { FavoriteOperation, MarkReadOperation, Operation } from './outbox/operations';
+import type { Operation } from './outbox/operations';
 import { createOutbox } from './outbox/outbox';
 import { loadRecordStore } from './recordStore';
+import type { Draft } from './requestForm/formValues';
 import { loadResponseCache } from './responseCache';
 import { pruneOldTrips } from './tripReplica';
+
+export const PROFILE_KEY = 'profile';
 
 interface AccountOptions {
   platform: Pick<Platform, 'openDatabase' | 'fileStorage' | 'crashReporter' | 'generateId'>;
@@ -33,7 +36,7 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
   const { signal } = controller;
   const onError = (operation: string, error: unknown) => reportFailure(platform, operation, error);
 
-  const [cache, diagrams, trips, queues] = await Promise.all([
+  const [cache, diagrams, trips, queues, drafts] = await Promise.all([
     loadResponseCache({ table: openRecordTable(database, 'cache', userId), signal, onError }),
     loadDiagramCache({
       table: openRecordTable(database, 'diagrams', userId),
@@ -45,16 +48,30 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
     }),
     loadRecordStore<Trip>(openRecordTable(database, 'trips', userId), signal),
     loadRecordStore<Operation[]>(openRecordTable(database, 'outbox', userId)),
+    loadRecordStore<Draft>(openRecordTable(database, 'drafts', userId)),
   ]);
 
-  function onAccepted(operation: FavoriteOperation | MarkReadOperation): Promise<void> {
-    return operation.kind === 'favorite'
-      ? cache.updateData<string[]>(FAVORITES_KEY, (stationIds) => applyFavoriteChange(stationIds, operation))
-      : cache.updateData<InboxPage>(INBOX_KEY, (inbox) => markRead(inbox, operation.messageIds));
+  async function onAccepted(operation: Operation): Promise<void> {
+    if (operation.kind === 'favorite') {
+      await cache.updateData<string[]>(FAVORITES_KEY, (stationIds) =>
+        applyFavoriteChange(stationIds, operation),
+      );
+    } else if (operation.kind === 'markRead') {
+      await cache.updateData<InboxPage>(INBOX_KEY, (inbox) => markRead(inbox, operation.messageIds));
+    } else if (operation.kind === 'completeProfile') {
+      await cache.queryClient.invalidateQueries({ queryKey: [PROFILE_KEY] });
+    }
   }
   const generateId = () => platform.generateId();
   const outbox = createOutbox({ api, trips, queues, signal, getNow, generateId, onAccepted, onError });
   outbox.sendNow();
+  // The app may have been killed between queuing a request and deleting its draft.
+  const filedDraftIds = [...drafts.state.getState().keys()].filter(outbox.isFiled);
+  runInBackground(
+    platform,
+    'delete filed drafts',
+    drafts.update(filedDraftIds, () => undefined),
+  );
   runInBackground(
     platform,
     'prune trips',
@@ -69,6 +86,7 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
     diagrams,
     trips,
     outbox,
+    drafts,
     /** Aborted by `close`. */
     signal,
     /** Stops sending and storing responses. */

@@ -32,9 +32,11 @@ interface HeaderProps {
   title: string;
   /** Shown opposite the title. */
   accessory?: ReactNode;
+  /** Shown below the title. */
+  children?: ReactNode;
 }
 
-export function TabHeader({ title, accessory, children }: HeaderProps & { children?: ReactNode }) {
+export function TabHeader({ title, accessory, children }: HeaderProps) {
   return (
     <HeaderSurface>
       <Row justify="space-between" wrap style={{ minHeight: MIN_TARGET_SIZE, alignContent: 'center' }}>
@@ -55,7 +57,14 @@ interface StackHeaderProps extends HeaderProps {
   hasBackButton?: boolean;
 }
 
-export function StackHeader({ title, code, subtitle, accessory, hasBackButton = true }: StackHeaderProps) {
+export function StackHeader({
+  title,
+  code,
+  subtitle,
+  accessory,
+  children,
+  hasBackButton = true,
+}: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -92,6 +101,7 @@ export function StackHeader({ title, code, subtitle, accessory, hasBackButton = 
         </Column>
         {accessory}
       </Row>
+      {children}
     </HeaderSurface>
   );
 }

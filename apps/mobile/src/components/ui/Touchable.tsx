@@ -4,15 +4,22 @@ import { Pressable, type PressableProps, type StyleProp, type View, type ViewSty
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Shares the free width of a row. */
+  grow?: boolean;
   ref?: Ref<View>;
 }
 
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, grow, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, pressed && { opacity: 0.65 }, props.disabled && { opacity: 0.45 }]}
+      style={({ pressed }) => [
+        grow && { flexGrow: 1, maxWidth: '100%' },
+        style,
+        pressed && { opacity: 0.65 },
+        props.disabled && { opacity: 0.45 },
+      ]}
     />
   );
 }

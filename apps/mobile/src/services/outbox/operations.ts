@@ -4,6 +4,7 @@
  */
 import type { ErrorBody } from '@planeside/domain/errors';
 import type { RequestContent } from '@planeside/domain/prearrival';
+import type { Profile } from '@planeside/domain/profile';
 import { applyChanges, toRequestChanges, type FieldChange } from '@planeside/domain/requestChanges';
 
 export type QueuedRequest = RequestContent & { id: string; stationId: string };
@@ -52,13 +53,18 @@ export interface MarkReadOperation extends Refusable {
   messageIds: string[];
 }
 
+export interface CompleteProfileOperation extends Refusable, Pick<Profile, 'fullName' | 'phone' | 'company'> {
+  kind: 'completeProfile';
+}
+
 export type Operation =
   | SubmitOperation
   | AmendOperation
   | CancelOperation
   | WithdrawOperation
   | FavoriteOperation
-  | MarkReadOperation;
+  | MarkReadOperation
+  | CompleteProfileOperation;
 
 /** Operations go in order, except that a cancellation does not wait behind a refused amendment. */
 export function findSendable(queue: Operation[]): Operation | undefined {

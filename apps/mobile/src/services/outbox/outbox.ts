@@ -1,4 +1,5 @@
 /** The offline queue for every write. A method resolves once its operation is on disk; sending follows. */
+import type { RequestContent } from '@planeside/domain/prearrival';
 import type { FieldChange, RequestField } from '@planeside/domain/requestChanges';
 import { rebaseChanges } from './conflicts';
 import { createDispatcher, updateQueue, type DispatcherContext } from './dispatcher';
@@ -23,16 +24,19 @@ export function createOutbox(context: DispatcherContext) {
     sendNow(queueId);
   }
 
+  const isFiled = (tripId: string) => queues.get(tripId) !== undefined || trips.get(tripId) !== undefined;
+
   return {
     /** Each trip's queue is keyed by the trip's id. */
     queues: queues.state,
     sendingIds,
     sendNow,
+    isFiled,
 
     /** Does nothing for an id that is already queued or sent. */
     submitTrip: (request: QueuedRequest) =>
       enqueue(request.id, (queue) =>
-        queue.length > 0 || trips.get(request.id) ? queue : [{ kind: 'submit', request, queuedAt: getNow() }],
+        isFiled(request.id) ? queue : [{ kind: 'submit', request, queuedAt: getNow() }],
       ),
 
     amendTrip: (tripId: string, changes: FieldChange[]) =>
@@ -64,6 +68,17 @@ export function createOutbox(context: DispatcherContext) {
 
     setFavorite: (stationId: string, isFavorite: boolean) =>
       enqueue(`favorite:${stationId}`, () => [{ kind: 'favorite', stationId, isFavorite }]),
+
+    /** Copies a request's contact details into the fields of the profile that are still empty. */
+    completeProfile: ({ contactName, contactPhone, contactCompany }: RequestContent) =>
+      enqueue('profile', () => [
+        {
+          kind: 'completeProfile',
+          fullName: contactName ?? '',
+          phone: contactPhone ?? '',
+          company: contactCompany,
+        },
+      ]),
 
     markMessagesRead: (messageIds: string[]) =>
       enqueue(INBOX_QUEUE_ID, (queue) => [...queue, { kind: 'markRead', messageIds }]),

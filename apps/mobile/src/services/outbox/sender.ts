@@ -9,8 +9,8 @@ import { findConflicts } from './conflicts';
 import {
   combineChanges,
   type AmendOperation,
+  type CompleteProfileOperation,
   type FavoriteOperation,
-  type MarkReadOperation,
   type Operation,
   type SubmitOperation,
   type WithdrawOperation,
@@ -22,7 +22,7 @@ export interface SenderContext {
   getNow: () => number;
   generateId: () => string;
   /** Updates cached data before the operation leaves the outbox, so the screen never flips back. */
-  onAccepted: (operation: FavoriteOperation | MarkReadOperation) => Promise<void>;
+  onAccepted: (operation: Operation) => Promise<void>;
 }
 
 /** How long a request that timed out on the device could still be on its way to the server. */
@@ -111,6 +111,26 @@ async function sendFavorite({ api, onAccepted }: SenderContext, operation: Favor
   }
 }
 
+async function sendProfileDetails(
+  context: SenderContext,
+  operation: CompleteProfileOperation,
+): Promise<Operation[]> {
+  const { version, fullName, phone, company } = await context.api.fetchProfile();
+  try {
+    await context.api.saveProfile({
+      version,
+      fullName: fullName || operation.fullName,
+      phone: phone || operation.phone,
+      company: company ?? operation.company,
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'version_conflict')) throw error;
+    return [operation];
+  }
+  await context.onAccepted(operation);
+  return [];
+}
+
 /** Returns the operations that take the place of `operation` in its queue. */
 export async function sendOperation(context: SenderContext, operation: Operation): Promise<Operation[]> {
   switch (operation.kind) {
@@ -118,6 +138,8 @@ export async function sendOperation(context: SenderContext, operation: Operation
       return sendSubmission(context, operation);
     case 'withdraw':
       return sendWithdrawal(context, operation);
+    case 'completeProfile':
+      return sendProfileDetails(context, operation);
     case 'amend':
       await sendAmendment(context, operation);
       return [];

@@ -1,8 +1,10 @@
 /** Trips as the user should see them: the server's copy with what still waits in the outbox. */
 import type { ErrorBody } from '@planeside/domain/errors';
 import { applyChanges, toRequestChanges, type FieldChange } from '@planeside/domain/requestChanges';
+import { PAST_ETA_MESSAGE } from '@planeside/domain/requestRules';
 import type { Trip } from '@planeside/domain/trip';
 import { buildTrip } from '@planeside/domain/tripLifecycle';
+import { i18n } from '../../locales/i18n';
 import { findConflicts, rebaseChanges } from './conflicts';
 import { listQueuedChanges, type Operation } from './operations';
 
@@ -20,6 +22,14 @@ export interface TripView {
   /** Includes the unsent edits. */
   trip: Trip;
   delivery: Delivery | null;
+}
+
+/** The server's reasons. Its words for a past ETA are for someone who is typing, so they are replaced. */
+export function describeRefusal({ message, fields }: ErrorBody): string {
+  const reasons = fields ? Object.values(fields) : [message];
+  return reasons
+    .map((reason) => (reason === PAST_ETA_MESSAGE ? i18n.t('delivery.etaPassed') : reason))
+    .join(' ');
 }
 
 function getDeliverySubject(queue: Operation[]): Delivery['subject'] {

@@ -1,0 +1,115 @@
+/** The pre-arrival form: one scrolling page of cards above a fixed button that leads to the first error. */
+import type { RequestContent } from '@planeside/domain/prearrival';
+import type { StationDetail } from '@planeside/domain/station';
+import { useRef, type ReactNode } from 'react';
+import { FormProvider, type FieldErrors } from 'react-hook-form';
+import { View, type ScrollView } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useHaptics } from '../../hooks/useHaptics';
+import type { RequestFormValues } from '../../services/requestForm/formValues';
+import type { FormField } from '../../services/requestForm/parseForm';
+import { SPACE } from '../../theme/metrics';
+import { AircraftCard } from './AircraftCard';
+import { ArrivalCard } from './ArrivalCard';
+import { ContactDetailsCard } from './ContactDetailsCard';
+import { DepartureCard } from './DepartureCard';
+import { FuelCard } from './FuelCard';
+import { ServicesCard } from './ServicesCard';
+import { TravelCard } from './TravelCard';
+import type { RequestForm } from './useRequestForm';
+
+interface CardProps {
+  station: StationDetail;
+  tripId: string;
+}
+
+/** In page order, each with its text inputs. */
+const CARDS: { Component: (props: CardProps) => ReactNode; fields: FormField[] }[] = [
+  { Component: AircraftCard, fields: ['tailNumber', 'aircraftType'] },
+  { Component: ArrivalCard, fields: ['etaTime', 'originIcao', 'crew', 'pax'] },
+  { Component: FuelCard, fields: ['fuelQty'] },
+  { Component: ServicesCard, fields: ['services', 'notes'] },
+  {
+    Component: TravelCard,
+    fields: ['rooms', 'hotelNights', 'hotelLoyaltyNumber', 'carLoyaltyNumber', 'catering'],
+  },
+  { Component: DepartureCard, fields: ['etdTime', 'nextIcao'] },
+  { Component: ContactDetailsCard, fields: ['contactName', 'contactPhone', 'contactCompany'] },
+];
+
+interface RequestFormScreenProps extends CardProps {
+  form: RequestForm;
+  header: ReactNode;
+  submitLabel: string;
+  /** Leaves the screen when it succeeds. */
+  onSubmit: (content: RequestContent) => Promise<void>;
+  /** Shown above the cards. */
+  children?: ReactNode;
+}
+
+export function RequestFormScreen({
+  form,
+  header,
+  submitLabel,
+  onSubmit,
+  children,
+  ...cardProps
+}: RequestFormScreenProps) {
+  const { outbox } = useAccount();
+  const runAction = useAction();
+  const playHaptic = useHaptics();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const cardRefs = useRef<(View | null)[]>([]);
+  const isSubmitted = useRef(false);
+
+  function showFirstError(errors: FieldErrors<RequestFormValues>): void {
+    playHaptic('error');
+    const firstField = CARDS.flatMap((card) => card.fields).find((field) => errors[field]);
+    if (!firstField || !contentRef.current) return;
+    form.setFocus(firstField);
+    const cardView = cardRefs.current[CARDS.findIndex((card) => card.fields.includes(firstField))];
+    cardView?.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y, animated: false }),
+    );
+  }
+
+  async function submitOnce(content: RequestContent): Promise<void> {
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+    try {
+      if (form.getValues('shouldSaveContact')) await outbox.completeProfile(content);
+      await onSubmit(content);
+    } catch (error) {
+      isSubmitted.current = false;
+      throw error;
+    }
+  }
+
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      onPress={() => runAction('submit form', form.handleSubmit(submitOnce, showFirstError))}
+    />
+  );
+  return (
+    <Screen header={header} footer={submitButton}>
+      <ScrollBody isNarrow ref={scrollRef}>
+        <FormProvider {...form}>
+          <View ref={contentRef} collapsable={false} style={{ gap: SPACE.md }}>
+            {children}
+            {CARDS.map(({ Component }, index) => (
+              <View key={index} collapsable={false} ref={(view) => void (cardRefs.current[index] = view)}>
+                <Component {...cardProps} />
+              </View>
+            ))}
+          </View>
+        </FormProvider>
+      </ScrollBody>
+    </Screen>
+  );
+}

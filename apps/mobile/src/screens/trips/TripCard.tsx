@@ -1,0 +1,65 @@
+/** One trip in My Trips, with its latest news. */
+import { describeChanges } from '@planeside/domain/requestText';
+import { formatStationTime, formatZulu } from '@planeside/domain/time';
+import { isTripOpen } from '@planeside/domain/tripRules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { TripTitleRow } from '../../components/trips/TripTitleRow';
+import { TouchableCard } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useStation } from '../../hooks/useNetwork';
+import type { TripView } from '../../services/outbox/tripViews';
+import { SPACE } from '../../theme/metrics';
+import { EVENT_APPEARANCE } from './eventAppearance';
+
+function LatestNews({ trip, delivery }: TripView) {
+  const { t } = useTranslation();
+  if (delivery?.refusal)
+    return <Notice tone="danger" icon="error" text={t(`delivery.refused.${delivery.subject}`)} />;
+  if (delivery)
+    return <Notice tone="caution" icon="schedule-send" text={t(`delivery.pending.${delivery.subject}`)} />;
+
+  const lastEntry = trip.timeline.at(-1);
+  if (lastEntry?.kind === 'changed') {
+    const changedLabels = describeChanges(lastEntry.changes).map((change) => change.label);
+    const summary =
+      changedLabels.length > 0
+        ? t('trips.changedFields', { fields: changedLabels.join(', ') })
+        : t('trips.events.changed');
+    return <Notice {...EVENT_APPEARANCE.changed} numberOfLines={2} text={lastEntry.message ?? summary} />;
+  }
+
+  const event = trip.flightEvents.at(-1);
+  if (!event || !isTripOpen(trip)) return null;
+  return (
+    <Notice
+      {...EVENT_APPEARANCE[event.kind]}
+      text={`${t(`trips.events.${event.kind}`)} ${formatZulu(event.time)}`}
+    />
+  );
+}
+
+export function TripCard({ view }: { view: TripView }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { trip } = view;
+  const { data: station } = useStation(trip.stationId);
+  const stationTime = station && formatStationTime(trip.etaUtc, station.timezone);
+  return (
+    <TouchableCard onPress={() => navigation.navigate('Trip', { tripId: trip.id })} style={{ gap: SPACE.sm }}>
+      <TripTitleRow view={view} destinationIcao={station?.icao} />
+      <Row justify="space-between">
+        <Text variant="detail" color="secondary">
+          <Text variant="code">{formatZulu(trip.etaUtc)}</Text>
+          {stationTime && ` · ${t('station.localTime', { time: stationTime })}`}
+        </Text>
+        <Text variant="codeLight" color="secondary">
+          {trip.tailNumber}
+        </Text>
+      </Row>
+      <LatestNews {...view} />
+    </TouchableCard>
+  );
+}

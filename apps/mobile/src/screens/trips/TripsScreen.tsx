@@ -1,0 +1,132 @@
+/** My Trips: upcoming trips, past trips and drafts, with search. */
+import { joinParts } from '@planeside/domain/requestText';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AsOfNotice, MissingData } from '../../components/FetchStatus';
+import { ChoiceChips } from '../../components/fields/ChoiceChips';
+import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/ui/Button';
+import { TabHeader } from '../../components/ui/Header';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { SearchBox } from '../../components/ui/SearchBox';
+import { Column } from '../../components/ui/Stack';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useGutters } from '../../hooks/useGutters';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { UPCOMING_TRIPS_KEY, usePastTripsSync, useUpcomingTripsSync } from '../../hooks/useTrips';
+import { TRIP_LISTS, type HomeTabParams } from '../../navigation/routes';
+import { PAGE_MAX_WIDTH, SPACE } from '../../theme/metrics';
+import { DraftList } from './DraftList';
+import { TripList } from './TripList';
+import { useTripSearch } from './useTripSearch';
+
+export function TripsScreen({
+  navigation: tabNavigation,
+  route,
+}: BottomTabScreenProps<HomeTabParams, 'Trips'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const gutters = useGutters();
+  const list = TRIP_LISTS.find((name) => name === route.params?.list) ?? 'upcoming';
+  const [query, setQuery] = useState('');
+  const matches = useTripSearch(query);
+  const upcomingSync = useUpcomingTripsSync();
+  const pastSync = usePastTripsSync({ enabled: list === 'past' });
+  useRefetchOnFocus(UPCOMING_TRIPS_KEY);
+
+  // A search covers every past trip, not only the pages loaded so far.
+  useEffect(() => {
+    if (list === 'past' && query !== '') pastSync.loadMore();
+  });
+
+  const startPreArrival = () => navigation.navigate('ChooseStation');
+
+  function renderEmptyList() {
+    if (list === 'upcoming' && !upcomingSync.data) return <MissingData state={upcomingSync} />;
+    if (list === 'past' && !pastSync.isComplete) return <MissingData state={pastSync} />;
+    if (query !== '') {
+      const action = { label: t('trips.showAll'), variant: 'tint' as const, onPress: () => setQuery('') };
+      return (
+        <StateMessage
+          drawing="search"
+          title={t('trips.noMatchTitle')}
+          text={t('trips.noMatchText')}
+          action={action}
+        />
+      );
+    }
+    return (
+      <StateMessage
+        drawing={list === 'drafts' ? 'drafts' : 'trips'}
+        title={t(`trips.empty.${list}.title`)}
+        text={t(`trips.empty.${list}.text`)}
+        action={{ label: t('station.preArrival'), icon: 'flight-land', onPress: startPreArrival }}
+      />
+    );
+  }
+
+  function renderList() {
+    if (matches[list].length === 0)
+      return <ScrollBody onRefresh={upcomingSync.refetch}>{renderEmptyList()}</ScrollBody>;
+    if (list === 'drafts') return <DraftList drafts={matches.drafts} />;
+    if (list === 'upcoming')
+      return <TripList key={list} views={matches.upcoming} onRefresh={upcomingSync.refetch} />;
+    return (
+      <TripList
+        key={list}
+        views={matches.past}
+        onRefresh={pastSync.refetch}
+        onEndReached={pastSync.loadMore}
+      />
+    );
+  }
+
+  const listOptions = TRIP_LISTS.map((value) => {
+    const count = value === 'past' ? 0 : matches[value].length;
+    return { value, label: joinParts(t(`trips.lists.${value}`), count > 0 && String(count)) };
+  });
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('common.tabs.Trips')}
+          accessory={
+            <IconButton variant="header" icon="add" label={t('trips.new')} onPress={startPreArrival} />
+          }
+        >
+          <SearchBox
+            label={t('trips.search')}
+            placeholder={t('trips.searchPlaceholder')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </TabHeader>
+      }
+    >
+      <Column gap="sm" style={[styles.filters, gutters]}>
+        <ChoiceChips
+          label={t('common.tabs.Trips')}
+          options={listOptions}
+          value={list}
+          onChange={(value) => tabNavigation.setParams({ list: value })}
+        />
+        {list !== 'drafts' && <AsOfNotice state={upcomingSync} />}
+      </Column>
+      {renderList()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: PAGE_MAX_WIDTH,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+  },
+});
