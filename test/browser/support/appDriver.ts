@@ -22,6 +22,7 @@ export const PILOT_PROFILE = {
 export async function createAppDriver(page, { apiUrl }) {
   const sockets = new Set();
   let isOffline = false;
+  let isLive = false;
 
   // Only the API is cut off, so that the page, like an installed app, still starts while offline.
   await page.route(`${apiUrl}/**`, (route) =>
@@ -30,7 +31,11 @@ export async function createAppDriver(page, { apiUrl }) {
   await page.routeWebSocket(/socket\.io/, (socket) => {
     if (isOffline) return socket.close();
     sockets.add(socket);
-    socket.connectToServer();
+    socket.connectToServer().onMessage((message) => {
+      // "40" is socket.io's acknowledgement of a connection.
+      isLive ||= String(message).startsWith('40');
+      socket.send(message);
+    });
   });
 
   async function setOffline(value) {
@@ -52,6 +57,7 @@ export async function createAppDriver(page, { apiUrl }) {
     getText: (text) => page.getByText(text, { exact: true }).and(onCurrentScreen).filter({ visible: true }),
     pressButton: (name) => getButton(name).click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
+    isLiveChannelConnected: () => isLive,
     goOffline: () => setOffline(true),
     goOnline: () => setOffline(false),
 

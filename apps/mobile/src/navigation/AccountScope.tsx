@@ -1,8 +1,9 @@
 /** Provides the signed-in user's services to the screens, and runs the account's background work. */
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ContactSheet } from '../components/contact/ContactSheet';
 import { AccountContext } from '../hooks/useAccount';
+import { useHasElapsed } from '../hooks/useHasElapsed';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
@@ -22,13 +23,8 @@ function DeferredWork() {
 }
 
 function BackgroundWork() {
-  const [isDelayOver, setDelayOver] = useState(false);
   useSyncTriggers();
-  useEffect(() => {
-    const timer = setTimeout(() => setDelayOver(true), DEFERRED_WORK_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isDelayOver && <DeferredWork />;
+  return useHasElapsed(DEFERRED_WORK_DELAY_MS) && <DeferredWork />;
 }
 
 export function AccountScope({ account, children }: { account: Account; children: ReactNode }) {

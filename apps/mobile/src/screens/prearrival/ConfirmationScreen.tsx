@@ -2,7 +2,7 @@
 import { formatFuel, joinParts } from '@planeside/domain/requestText';
 import { formatClock, formatDay, formatDayZulu, toWallClock } from '@planeside/domain/time';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactButtons } from '../../components/contact/ContactButtons';
 import { Screen } from '../../components/Screen';
@@ -15,12 +15,15 @@ import { StackHeader } from '../../components/ui/Header';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Delivery } from '../../services/outbox/tripViews';
 import { useConnectionStore } from '../../stores/connection';
 
 // On a good connection the answer comes within this time, so "not sent yet" never flashes by.
 const SENDING_GRACE_MS = 2000;
+// The footer button is where Submit was; a second tap on Submit must not skip the outcome.
+const DOUBLE_TAP_WINDOW_MS = 500;
 
 const OUTCOMES = {
   sending: { drawing: 'queued', haptic: null },
@@ -31,12 +34,7 @@ const OUTCOMES = {
 
 function useOutcome(delivery: Delivery | null): keyof typeof OUTCOMES {
   const isOnline = useConnectionStore((connection) => connection.isOnline);
-  const [isGraceOver, setGraceOver] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setGraceOver(true), SENDING_GRACE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isGraceOver = useHasElapsed(SENDING_GRACE_MS);
   if (!delivery) return 'sent';
   if (delivery.refusal) return 'refused';
   return isOnline && !isGraceOver ? 'sending' : 'queued';
@@ -48,6 +46,7 @@ function Confirmation({ view, station }: LoadedTrip) {
   const playHaptic = useHaptics();
   const { trip, delivery } = view;
   const outcome = useOutcome(delivery);
+  const canLeave = useHasElapsed(DOUBLE_TAP_WINDOW_MS);
   const { drawing, haptic } = OUTCOMES[outcome];
   const wallClock = toWallClock(trip.etaUtc, station.timezone);
 
@@ -68,6 +67,7 @@ function Confirmation({ view, station }: LoadedTrip) {
       footer={
         <Button
           label={t('prearrival.goToTrips')}
+          disabled={!canLeave}
           onPress={() =>
             navigation.navigate('Home', { screen: 'Trips', params: { list: 'upcoming' } }, { pop: true })
           }
