@@ -26,6 +26,8 @@ if (!(allowsPlainHttp ? /^https?:\/\// : /^https:\/\//).test(apiUrl)) {
   );
 }
 
+const androidGoogleMapsApiKey = environment.GOOGLE_MAPS_ANDROID_KEY;
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'planeside',
@@ -46,14 +48,26 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp } }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Planeside uses your location to show the nearest stations.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
     '@react-native-community/datetimepicker',
   ],

@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'metar-taf-parser',
+  'supercluster',
+  'kdbush',
 ];
 
 module.exports = {

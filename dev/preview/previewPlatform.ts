@@ -7,6 +7,8 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Calendar } from './standIns/Calendar';
 import { fileStorage } from './standIns/fileStorage';
 import { openUrl, shareText } from './standIns/links';
+import { locationProvider } from './standIns/location';
+import { LazyMap } from './standIns/map/LazyMap';
 import { notificationDisplay } from './standIns/notifications';
 import { createBrowserStorage } from './standIns/storage';
 
@@ -31,6 +33,8 @@ export const previewPlatform: Platform = {
   fileStorage,
 
   notifications: notificationDisplay,
+  location: locationProvider,
+  MapView: LazyMap,
   datePicker: { presentation: 'inline', Component: Calendar },
   crashReporter: { recordError: (error, operation) => console.error(operation, error) },
 

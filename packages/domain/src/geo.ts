@@ -22,3 +22,12 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
       Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** The initial true bearing, from 0 up to 360. */
+export function getBearingDeg(from: Coordinates, to: Coordinates): number {
+  const [fromLat, toLat, lngDelta] = [toRadians(from.lat), toRadians(to.lat), toRadians(to.lng - from.lng)];
+  const east = Math.sin(lngDelta) * Math.cos(toLat);
+  const north =
+    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lngDelta);
+  return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
+}

@@ -32,6 +32,12 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Returns a test for whether `query` is exactly a station's ICAO or IATA code. */
+export function createCodeMatcher(query: string): (station: SearchableStation) => boolean {
+  const code = normalizeSearchText(query).replaceAll(' ', '').toUpperCase();
+  return (station) => station.icao === code || station.iata === code;
+}
+
 /**
  * Indexes `stations` once and returns the search function. Results list an exact ICAO or IATA code
  * first, then word prefixes, then other matches, each group in the order of `stations`.
@@ -44,13 +50,13 @@ export function createStationSearch<Item extends SearchableStation>(stations: re
 
   return function searchStations({ query = '', country }: StationFilter): Item[] {
     const terms = normalizeSearchText(query).split(' ');
-    const code = terms.join('').toUpperCase();
+    const hasExactCode = createCodeMatcher(query);
     const exactMatches: Item[] = [];
     const prefixMatches: Item[] = [];
     const otherMatches: Item[] = [];
     for (const { station, text } of entries) {
       if (country && station.country !== country) continue;
-      if (station.icao === code || station.iata === code) exactMatches.push(station);
+      if (hasExactCode(station)) exactMatches.push(station);
       else if (terms.every((term) => text.includes(` ${term}`))) prefixMatches.push(station);
       else if (terms.every((term) => text.includes(term))) otherMatches.push(station);
     }

@@ -1,18 +1,23 @@
 /** One station in a list: code, name, place, local time and a way to contact it. */
+import { METERS_PER_NAUTICAL_MILE } from '@planeside/domain/geo';
+import { formatNumber } from '@planeside/domain/requestText';
 import type { StationDetail } from '@planeside/domain/station';
 import { formatStationTime } from '@planeside/domain/time';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyleHook } from '../hooks/useTheme';
 import { showStationContacts } from '../stores/contactSheet';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { IconButton } from './ui/Button';
 import { Card } from './ui/Card';
 import { Icon } from './ui/Icon';
-import { Column } from './ui/Stack';
+import { Column, Row } from './ui/Stack';
 import { Text } from './ui/Text';
 import { Touchable } from './ui/Touchable';
+
+/** Below this window width, at normal text size, the time moves under the name. */
+const SIDE_COLUMN_MIN_WIDTH = 370;
 
 export function IcaoTile({ icao }: { icao: string }) {
   return (
@@ -26,14 +31,40 @@ export function IcaoTile({ icao }: { icao: string }) {
 
 interface StationRowProps {
   station: StationDetail;
-  isFavorite: boolean;
+  /** Shows the star. */
+  isFavorite?: boolean;
+  /** The distance from the user. */
+  distanceM?: number;
   now: number;
   onOpen: (station: StationDetail) => void;
+  /** A second button, after the contact button. */
+  accessory?: ReactNode;
 }
 
-export const StationRow = memo(function StationRow({ station, isFavorite, now, onOpen }: StationRowProps) {
+export const StationRow = memo(function StationRow(props: StationRowProps) {
+  const { station, isFavorite, distanceM, now, onOpen, accessory } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSideColumn = !accessory && width / fontScale >= SIDE_COLUMN_MIN_WIDTH;
+
+  const facts = (
+    <View style={hasSideColumn ? styles.factColumn : styles.factLine}>
+      <Text variant="codeLight" color="secondary" maxFontSizeMultiplier={1.3}>
+        {formatStationTime(now, station.timezone)}
+      </Text>
+      <Row gap="xs">
+        {distanceM !== undefined && (
+          <Text variant="label" color="action" maxFontSizeMultiplier={1.3}>
+            {t('stations.distance', {
+              distance: formatNumber(Math.round(distanceM / METERS_PER_NAUTICAL_MILE)),
+            })}
+          </Text>
+        )}
+        {isFavorite && <Icon name="star" size={18} color="star" />}
+      </Row>
+    </View>
+  );
   return (
     <Card style={styles.card}>
       <Touchable
@@ -49,13 +80,9 @@ export const StationRow = memo(function StationRow({ station, isFavorite, now, o
           <Text variant="detail" color="secondary" numberOfLines={1}>
             {station.city}, {station.countryName}
           </Text>
+          {!hasSideColumn && facts}
         </Column>
-        <Column align="flex-end">
-          <Text variant="codeLight" color="secondary" maxFontSizeMultiplier={1.3}>
-            {formatStationTime(now, station.timezone)}
-          </Text>
-          {isFavorite && <Icon name="star" size={18} color="star" />}
-        </Column>
+        {hasSideColumn && facts}
       </Touchable>
       <IconButton
         variant="plain"
@@ -63,6 +90,7 @@ export const StationRow = memo(function StationRow({ station, isFavorite, now, o
         label={t('contact.contactStation', { station: station.name })}
         onPress={() => showStationContacts(station)}
       />
+      {accessory}
     </Card>
   );
 });
@@ -77,6 +105,8 @@ const useStyles = createStyleHook((palette) => ({
     paddingLeft: SPACE.md,
     paddingVertical: SPACE.md,
   },
+  factColumn: { alignItems: 'flex-end' },
+  factLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   tile: {
     minWidth: 50,
     minHeight: 48,

@@ -1,11 +1,13 @@
 /** The i18next instance. Keys are type-checked against the English resources. */
 import { createInstance } from 'i18next';
 import { account } from './en/account';
+import { amenities } from './en/amenities';
 import { common } from './en/common';
 import { conditions } from './en/conditions';
 import { contact } from './en/contact';
 import { delivery } from './en/delivery';
 import { inbox } from './en/inbox';
+import { local } from './en/local';
 import { profile } from './en/profile';
 import { prearrival } from './en/prearrival';
 import { station } from './en/station';
@@ -16,11 +18,13 @@ import { trips } from './en/trips';
 const translation = {
   // One entry for each file in `en/`.
   account,
+  amenities,
   common,
   conditions,
   contact,
   delivery,
   inbox,
+  local,
   prearrival,
   profile,
   station,

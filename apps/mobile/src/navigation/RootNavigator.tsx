@@ -13,6 +13,7 @@ import { PreArrivalScreen } from '../screens/prearrival/PreArrivalScreen';
 import { AircraftScreen } from '../screens/profile/AircraftScreen';
 import { ContactDetailsScreen } from '../screens/profile/ContactDetailsScreen';
 import { LoyaltyProgramScreen } from '../screens/profile/LoyaltyProgramScreen';
+import { PlaceScreen } from '../screens/stations/local/PlaceScreen';
 import { TripScreen } from '../screens/trips/TripScreen';
 import { useSessionStore } from '../stores/session';
 import { PALETTES } from '../theme/palette';
@@ -62,6 +63,7 @@ function RootStack() {
             getComponent={() => StationTabs}
             getId={({ params }) => params.stationId}
           />
+          <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
 
           <Stack.Screen name="ChooseStation" getComponent={() => ChooseStationScreen} />
           <Stack.Screen name="PreArrival" getComponent={() => PreArrivalScreen} />

@@ -3,7 +3,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '../components/PendingScreen';
 import { useStation } from '../hooks/useNetwork';
+import { LocalTab } from '../screens/stations/local/LocalTab';
 import { OverviewTab } from '../screens/stations/OverviewTab';
+import { ServicesTab } from '../screens/stations/ServicesTab';
 import { StationFrame } from '../screens/stations/StationFrame';
 import { WeatherTab } from '../screens/stations/weather/WeatherTab';
 import type { RootScreenProps, StationTabParams } from './routes';
@@ -25,7 +27,9 @@ export function StationTabs({ route }: RootScreenProps<'Station'>) {
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
         <Tabs.Screen name="Overview">{() => <OverviewTab station={station} />}</Tabs.Screen>
+        <Tabs.Screen name="Services">{() => <ServicesTab station={station} />}</Tabs.Screen>
         <Tabs.Screen name="Weather">{() => <WeatherTab station={station} />}</Tabs.Screen>
+        <Tabs.Screen name="Local">{() => <LocalTab station={station} />}</Tabs.Screen>
       </Tabs.Navigator>
     </StationFrame>
   );

@@ -32,6 +32,7 @@ const SIGNED_IN_CONFIG: NonNullable<LinkingOptions<RootParams>['config']> = {
     LoyaltyProgram: 'profile/programs/:programId?',
 
     Station: STATION_CONFIG,
+    Place: 'stations/:stationId/local/:placeId',
     ChooseStation: 'pre-arrival',
 
     PreArrival: 'pre-arrival/:stationId',

@@ -31,6 +31,7 @@ export type RootParams = {
   LoyaltyProgram: { programId?: string } | undefined;
 
   Station: { stationId: string; screen?: keyof StationTabParams };
+  Place: { stationId: string; placeId: string };
   /** Leads to `PreArrival`, passing `previousLegId` on. */
   ChooseStation: { previousLegId?: string } | undefined;
 

@@ -3,6 +3,8 @@ import type { PlanesideApi } from '@planeside/domain/api';
 import type { NotificationChannel } from '@planeside/domain/notification';
 import type { ComponentType } from 'react';
 import type { FileStorage } from './fileStorage';
+import type { LocationProvider } from './location';
+import type { MapViewComponent } from './mapView';
 
 export type Unsubscribe = () => void;
 
@@ -88,6 +90,9 @@ export interface Platform {
 
   notifications: NotificationDisplay;
   datePicker: DatePicker;
+  location: LocationProvider;
+  /** `null` in a build that cannot show a map. */
+  MapView: MapViewComponent | null;
   crashReporter: CrashReporter;
 
   /** Rejects, or resolves to `false`, when no app took the link. */

@@ -10,6 +10,7 @@ export interface Preferences {
   rememberMe: boolean;
   notificationsEnabled: boolean;
   hasAskedForNotifications: boolean;
+  hasDeniedLocation: boolean;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -17,6 +18,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   rememberMe: true,
   notificationsEnabled: true,
   hasAskedForNotifications: false,
+  hasDeniedLocation: false,
 };
 
 export const usePreferenceStore = create(() => DEFAULT_PREFERENCES);

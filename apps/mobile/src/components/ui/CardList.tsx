@@ -1,6 +1,6 @@
 /** A virtualised list of cards in titled sections. Only the rows on or near the screen are mounted. */
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGutters } from '../../hooks/useGutters';
@@ -18,6 +18,8 @@ interface CardListProps<Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   columnCount?: number;
+  /** The list scrolls to its top whenever this changes. */
+  scrollResetKey?: string;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
 }
@@ -29,6 +31,7 @@ export function CardList<Item>({
   getKey,
   renderItem,
   columnCount = 1,
+  scrollResetKey,
   onRefresh,
   onEndReached,
 }: CardListProps<Item>) {
@@ -45,9 +48,15 @@ export function CardList<Item>({
     [sections, getKey],
   );
 
+  const list = useRef<FlashListRef<ListEntry<Item>>>(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
   return (
     <View style={styles.frame}>
       <FlashList
+        ref={list}
         data={entries}
         numColumns={columnCount}
         keyExtractor={(entry) => entry.key}

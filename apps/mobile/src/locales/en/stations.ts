@@ -1,4 +1,4 @@
-/** Wording of the Stations list and Favorites. */
+/** Wording of the Stations list, the map and Favorites. */
 export const stations = {
   search: 'Search stations',
   searchPlaceholder: 'Name, city, ICAO or IATA',
@@ -7,4 +7,39 @@ export const stations = {
   favorite: 'Favorite',
   noMatchTitle: 'No stations found',
   noMatchText: 'Check the spelling, or try the city or the ICAO code.',
+  noMatchInCountryText: 'Check the spelling, or search in all countries.',
+  searchAllCountries: 'Search all countries',
+  emptyNetworkTitle: 'No stations yet',
+  emptyNetworkText: 'Stations appear here as soon as they are published.',
+
+  view: 'View',
+  views: { list: 'List', map: 'Map' },
+  country: 'Country',
+  allCountries: 'All countries',
+  stationCount_one: '{{count}} station',
+  stationCount_other: '{{count}} stations',
+  order: 'Order',
+  orders: { name: 'A–Z', distance: 'Nearest' },
+  distance: '{{distance}} NM',
+  locating: 'Finding your position…',
+  noPosition: 'Could not find your position. Check that location is on, then choose Nearest again.',
+  locationDenied: 'To sort by distance, allow location for Planeside in your device settings.',
+
+  map: {
+    cluster: 'Group of {{count}} stations',
+    call: 'Call',
+    callStation: 'Call {{name}}',
+    open: 'View station',
+    openStation: 'View station {{name}}',
+    recenter: 'Reset the map view',
+    unavailableTitle: 'Map not available',
+    unavailableText: 'This version of Planeside has no map. Every station is in the list.',
+  },
+
+  noFavoritesTitle: 'No favorites yet',
+  noFavoritesText: 'Star a station to keep it here and on top of the list.',
+  browse: 'Browse stations',
+  remove: 'Remove',
+  removeFavorite: 'Remove {{name}} from favorites',
+  removedFavorite: '{{name}} removed',
 };

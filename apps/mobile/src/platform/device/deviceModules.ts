@@ -10,6 +10,8 @@ import type { Platform } from '../platform';
 import { subscribeToConnectivity } from './connectivity';
 import { datePicker } from './datePicker';
 import { fileStorage } from './fileStorage';
+import { locationProvider } from './location';
+import { getSystemMapView } from './mapView';
 import { notificationDisplay } from './notificationDisplay';
 import { secureStorage } from './secureStorage';
 
@@ -23,6 +25,8 @@ export function createDeviceModules(apiUrl: string): Omit<Platform, 'createApi' 
     fileStorage,
 
     notifications: notificationDisplay,
+    location: locationProvider,
+    MapView: getSystemMapView(),
     datePicker,
     crashReporter: { recordError: (error, operation) => console.error(operation, error) },
 

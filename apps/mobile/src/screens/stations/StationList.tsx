@@ -1,6 +1,6 @@
 /** The stations that match a search, with favorites on top. */
+import { getDistanceM, type Coordinates } from '@planeside/domain/geo';
 import type { StationDetail } from '@planeside/domain/station';
-import { createStationSearch } from '@planeside/domain/stationSearch';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingData } from '../../components/FetchStatus';
@@ -11,46 +11,86 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { useFavorites } from '../../hooks/useFavorites';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
+import { useStationSearch } from '../../hooks/useStationSearch';
+import { groupStations, sortByDistance } from '../../services/stationListing';
 
 const getStationKey = (station: StationDetail) => station.id;
 
-export function StationList({ query, onOpen }: { query: string; onOpen: (station: StationDetail) => void }) {
+function NoStations({ onClearCountry }: { onClearCountry?: () => void }) {
   const { t } = useTranslation();
   const network = useNetwork();
-  const { favoriteIds } = useFavorites();
+  if (!network.data) return <MissingData state={network} hasTile cardCount={6} />;
+  if (network.data.length === 0) {
+    return (
+      <StateMessage
+        drawing="places"
+        title={t('stations.emptyNetworkTitle')}
+        text={t('stations.emptyNetworkText')}
+      />
+    );
+  }
+  return (
+    <StateMessage
+      drawing="search"
+      title={t('stations.noMatchTitle')}
+      text={t(onClearCountry ? 'stations.noMatchInCountryText' : 'stations.noMatchText')}
+      action={
+        onClearCountry && { label: t('stations.searchAllCountries'), icon: 'public', onPress: onClearCountry }
+      }
+    />
+  );
+}
+
+interface StationListProps {
+  query: string;
+  onOpen: (station: StationDetail) => void;
+  /** ISO 3166-1 alpha-2. */
+  country?: string;
+  onClearCountry?: () => void;
+  /** Sorts by distance from this position, and shows that distance. */
+  origin?: Coordinates | null;
+}
+
+export function StationList({ query, onOpen, country, onClearCountry, origin }: StationListProps) {
+  const { t } = useTranslation();
+  const network = useNetwork();
+  const { favoriteIds, refetch: refetchFavorites } = useFavorites();
   const now = useNow();
-  const searchStations = useMemo(() => createStationSearch(network.data ?? []), [network.data]);
-  const matches = useMemo(() => searchStations({ query }), [searchStations, query]);
+  const matches = useStationSearch({ query, country });
+
+  const sections = useMemo(() => {
+    const sortedMatches = origin ? sortByDistance(matches, origin) : matches;
+    const { exactMatches, favorites, others } = groupStations(sortedMatches, query, favoriteIds);
+    const title = t('stations.all', { count: matches.length });
+    if (exactMatches.length > 0) return [{ title, items: [...exactMatches, ...favorites, ...others] }];
+    return [
+      { title: t('stations.favorites'), items: favorites },
+      { title, items: others },
+    ];
+  }, [matches, origin, query, favoriteIds, t]);
 
   if (matches.length === 0) {
     return (
-      <ScrollBody>
-        {network.data ? (
-          <StateMessage
-            drawing="search"
-            title={t('stations.noMatchTitle')}
-            text={t('stations.noMatchText')}
-          />
-        ) : (
-          <MissingData state={network} hasTile cardCount={6} />
-        )}
+      <ScrollBody onRefresh={network.refetch}>
+        <NoStations onClearCountry={country ? onClearCountry : undefined} />
       </ScrollBody>
     );
   }
   return (
     <CardList
-      sections={[
-        { title: t('stations.favorites'), items: matches.filter(({ id }) => favoriteIds.has(id)) },
-        {
-          title: t('stations.all', { count: matches.length }),
-          items: matches.filter(({ id }) => !favoriteIds.has(id)),
-        },
-      ]}
+      sections={sections}
+      scrollResetKey={`${country}:${Boolean(origin)}:${query}`}
       getKey={getStationKey}
       renderItem={(station) => (
-        <StationRow station={station} isFavorite={favoriteIds.has(station.id)} now={now} onOpen={onOpen} />
+        <StationRow
+          station={station}
+          isFavorite={favoriteIds.has(station.id)}
+          distanceM={origin ? getDistanceM(origin, station) : undefined}
+          now={now}
+          onOpen={onOpen}
+        />
       )}
-      onRefresh={network.refetch}
+      onRefresh={() => Promise.all([network.refetch(), refetchFavorites()])}
     />
   );
 }
