@@ -20,11 +20,14 @@ export interface MailCatcher {
   messages: CaughtMail[];
   /** While unavailable, every message is refused with a temporary error. */
   setAvailable(isAvailable: boolean): void;
+  /** The SMTP error code with which each listed recipient is refused. */
+  refusalCodeByAddress: Map<string, number>;
   stop(): Promise<void>;
 }
 
 export async function startMailCatcher(): Promise<MailCatcher> {
   const messages: CaughtMail[] = [];
+  const refusalCodeByAddress = new Map<string, number>();
   let isAvailable = true;
 
   const server = new SMTPServer({
@@ -33,6 +36,10 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     closeTimeout: 100,
     onMailFrom(_address, _session, callback) {
       callback(isAvailable ? null : Object.assign(new Error('Service unavailable'), { responseCode: 451 }));
+    },
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = refusalCodeByAddress.get(address);
+      callback(responseCode ? Object.assign(new Error(`Refused ${address}`), { responseCode }) : null);
     },
     onData(stream, session, callback) {
       simpleParser(stream, { skipTextToHtml: true }).then((mail) => {
@@ -56,6 +63,7 @@ export async function startMailCatcher(): Promise<MailCatcher> {
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
+    refusalCodeByAddress,
     setAvailable(value) {
       isAvailable = value;
     },

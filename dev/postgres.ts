@@ -44,6 +44,9 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 
 export interface TemporaryDatabase {
   url: string;
+  /** Ends every connection to this database, as a restart of PostgreSQL would. */
+  terminateConnections(): Promise<void>;
+  setConnectionsAllowed(isAllowed: boolean): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -52,6 +55,17 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await createDatabaseIfMissing(url);
   return {
     url,
+    terminateConnections: () =>
+      withMaintenanceClient(url, (client, name) =>
+        client.query(
+          `select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user`,
+          [name],
+        ),
+      ),
+    setConnectionsAllowed: (isAllowed) =>
+      withMaintenanceClient(url, (client, name) =>
+        client.query(`alter database ${pg.escapeIdentifier(name)} allow_connections ${isAllowed}`),
+      ),
     drop: () =>
       withMaintenanceClient(url, (client, name) =>
         client.query(`drop database ${pg.escapeIdentifier(name)} with (force)`),

@@ -8,6 +8,7 @@ export async function setUpTestServer(options = {}) {
   afterEach(() => {
     server.clock.offsetMs = 0;
     server.mail.setAvailable(true);
+    server.mail.refusalCodeByAddress.clear();
   });
   afterAll(() => server.stop());
   return server;

@@ -24,16 +24,20 @@ export async function startTestServer({ environment = {}, network = TEST_STATION
   });
   const clock = { offsetMs: 0 };
   const logLines = [];
-  const instances = [];
+  const instances = new Set();
 
-  /** Starts one more instance on the same database. */
+  /** Starts one more instance on the same database. A test may stop it early. */
   async function startInstance() {
     const instance = await startServer(settings, {
       logger: createLogger('info', { write: (line) => logLines.push(line) }),
       getNow: () => new Date(Date.now() + clock.offsetMs),
     });
-    instances.push(instance);
-    return instance;
+    instances.add(instance);
+    function stop() {
+      instances.delete(instance);
+      return instance.stop();
+    }
+    return { ...instance, stop };
   }
 
   const { url, context } = await startInstance();
@@ -49,6 +53,7 @@ export async function startTestServer({ environment = {}, network = TEST_STATION
     url,
     context,
     databaseUrl: temporaryDatabase.url,
+    temporaryDatabase,
     mail,
     clock,
     logLines,
@@ -75,7 +80,7 @@ export async function startTestServer({ environment = {}, network = TEST_STATION
     },
 
     async stop() {
-      await Promise.all(instances.map((instance) => instance.stop()));
+      await Promise.all([...instances].map((instance) => instance.stop()));
       await mail.stop();
       await temporaryDatabase.drop();
     },

@@ -1,5 +1,5 @@
 /** Starts and stops one server instance. */
-import { openDatabase } from './core/database';
+import { openDatabase, SERVER_TIMEOUTS } from './core/database';
 import { startEventBus } from './core/eventBus';
 import { startJobQueue } from './core/jobQueue';
 import { createLogger } from './core/logger';
@@ -23,7 +23,7 @@ type ServerOptions = Partial<Pick<ServerContext, 'logger' | 'getNow'>>;
 
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
   const { logger = createLogger(settings.LOG_LEVEL), getNow = () => new Date() } = options;
-  const database = await openDatabase(settings.DATABASE_URL, logger);
+  const database = await openDatabase(settings.DATABASE_URL, logger, SERVER_TIMEOUTS);
   const { events, stop: stopEventBus } = await startEventBus(settings.DATABASE_URL, logger);
   const jobs = await startJobQueue(database, logger);
   const catalog = createCatalog({ settings, database, events, getNow });

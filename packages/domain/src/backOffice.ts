@@ -1,9 +1,15 @@
 /** What the operator's back office sends and receives. */
 import { z } from 'zod';
-import { requestChangesSchema, tripVersionSchema } from './prearrival';
+import { requestChangesSchema, travelRequestSchema, tripVersionSchema } from './prearrival';
 import { allowBlank, createTextSchema, externalIdSchema } from './text';
 import { instantSchema } from './time';
 import { FLIGHT_EVENT_KINDS, timelineEntrySchema, tripSchema } from './trip';
+
+// Strict, because a misspelled field would otherwise be dropped without the station knowing.
+const stationChangesSchema = z.strictObject({
+  ...requestChangesSchema.shape,
+  travel: z.strictObject(travelRequestSchema.shape).partial().optional(),
+});
 
 export const stationAnswerSchema = z
   .object({
@@ -11,8 +17,7 @@ export const stationAnswerSchema = z
     version: tripVersionSchema,
     status: z.enum(['confirmed', 'changed', 'completed'], 'Use confirmed, changed or completed.'),
     message: allowBlank(createTextSchema(1000)).optional(),
-    // Strict, because a misspelled field would otherwise be dropped without the station knowing.
-    changes: z.strictObject(requestChangesSchema.shape).optional(),
+    changes: stationChangesSchema.optional(),
   })
   .refine(({ status, changes = {} }) => status === 'changed' || Object.keys(changes).length === 0, {
     path: ['changes'],

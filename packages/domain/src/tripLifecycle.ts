@@ -7,10 +7,14 @@ import { applyChanges, diffRequest, toRequestContent } from './requestChanges';
 import { findRequestErrors, isCarRequested, isHotelRequested } from './requestRules';
 import { NO_LOYALTY_DETAILS, type FlightEvent, type Trip, type TripTravel } from './trip';
 import { anonymizeTrip } from './tripAnonymization';
-import { assertTripOpen, getNextStatus, type TripAction } from './tripRules';
+import { assertTripOpen, getNextStatus, isTripOpen, type TripAction } from './tripRules';
 
 /** The parts of the profile that a request copies. */
 export type Requester = Pick<Profile, 'id' | 'fullName' | 'phone' | 'company' | 'loyaltyPrograms'>;
+
+// A trip is stored and sent whole, so its history is bounded. Closing a trip is always possible.
+export const MAX_TIMELINE_ENTRIES = 200;
+export const MAX_FLIGHT_EVENTS = 200;
 
 function assertNoErrors(errors: FieldErrors): void {
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
@@ -29,17 +33,21 @@ function resolveTravel(
     const programId = isRequested[kind] ? travel[`${kind}LoyaltyId`] : null;
     if (programId !== previous[`${kind}LoyaltyId`]) {
       const program = programs.find((candidate) => candidate.id === programId && candidate.kind === kind);
-      if (programId !== null && !program) {
+      const givenNumber = changes[`${kind}LoyaltyNumber`];
+      // With its number given, a request that was queued offline outlives the deletion of its program.
+      if (programId !== null && !program && givenNumber === undefined) {
         assertNoErrors({ [`travel.${kind}LoyaltyId`]: `This ${kind} program is not in your profile.` });
       }
-      const givenNumber = changes[`${kind}LoyaltyNumber`];
+      travel[`${kind}LoyaltyId`] = program?.id ?? null;
       travel[`${kind}LoyaltyProgram`] = program?.programName ?? null;
       travel[`${kind}Preference`] = program?.preference ?? null;
       travel[`${kind}LoyaltyNumber`] =
         givenNumber === undefined ? (program?.memberNumber ?? null) : givenNumber;
     }
-    travel[`${kind}LoyaltyId`] = programId;
-    if (!isRequested[kind]) travel[`${kind}LoyaltyNumber`] = null;
+    if (!isRequested[kind]) {
+      travel[`${kind}LoyaltyId`] = null;
+      travel[`${kind}LoyaltyNumber`] = null;
+    }
   }
   return travel;
 }
@@ -137,6 +145,12 @@ export function applyCommand(trip: Trip, command: TripCommand, now: Date): Trip 
 
   const fieldChanges = diffRequest(trip, changedTrip);
   if (action === 'amended' && fieldChanges.length === 0) return trip;
+  if (isTripOpen({ status }) && trip.timeline.length >= MAX_TIMELINE_ENTRIES) {
+    throw new ApiError(
+      'validation_failed',
+      `A trip takes at most ${MAX_TIMELINE_ENTRIES} changes and answers. File a new request.`,
+    );
+  }
 
   const time = getNextUpdateTime(trip, now);
   return preserveAnonymity(trip, {
@@ -152,6 +166,9 @@ export function applyCommand(trip: Trip, command: TripCommand, now: Date): Trip 
 export function addFlightEvent(trip: Trip, event: Omit<FlightEvent, 'preArrivalId'>, now: Date): Trip {
   if (trip.flightEvents.some(({ id }) => id === event.id)) return trip;
   assertTripOpen(trip);
+  if (trip.flightEvents.length >= MAX_FLIGHT_EVENTS) {
+    throw new ApiError('validation_failed', `A trip takes at most ${MAX_FLIGHT_EVENTS} flight events.`);
+  }
   const flightEvents = [...trip.flightEvents, { ...event, preArrivalId: trip.id }];
   flightEvents.sort((left, right) => Date.parse(left.time) - Date.parse(right.time));
   return preserveAnonymity(trip, { ...trip, flightEvents, updatedAt: getNextUpdateTime(trip, now) });

@@ -10,7 +10,12 @@ export function registerKeyCommands(program: Command): void {
   keyCommand
     .command('create <name>')
     .description('create a key and print it on the last line')
-    .option('--station <id...>', 'limit the key to this station; repeat for several', [])
+    .option(
+      '--station <id>',
+      'limit the key to this station; repeat for several',
+      (id: string, ids: string[]) => [...ids, id],
+      [],
+    )
     .action((name: string, options: { station: string[] }) =>
       withDatabase(async (database) => {
         const key = await createKey(database, name, options.station);

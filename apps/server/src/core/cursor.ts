@@ -11,13 +11,19 @@ export interface Cursor {
   id: string;
 }
 
+function isCursor(text: string): boolean {
+  return /^\d{1,14}_/.test(text) && uuidSchema.safeParse(text.replace(/^\d+_/, '')).success;
+}
+
+function parseCursor(text: string): Cursor {
+  return { time: new Date(parseInt(text, 10)), id: text.slice(-36) };
+}
+
+/** An empty cursor means the first page. */
 export const cursorSchema = z
   .string()
-  .refine(
-    (text) => /^\d{1,14}_/.test(text) && uuidSchema.safeParse(text.replace(/^\d+_/, '')).success,
-    CURSOR_MESSAGE,
-  )
-  .transform((text): Cursor => ({ time: new Date(parseInt(text, 10)), id: text.slice(-36) }));
+  .refine((text) => text === '' || isCursor(text), CURSOR_MESSAGE)
+  .transform((text) => (text === '' ? undefined : parseCursor(text)));
 
 /** `rows` must have been selected with a limit of `PAGE_SIZE + 1`. */
 export function toPage<Row>(rows: Row[], getCursor: (row: Row) => Cursor): Page<Row> {

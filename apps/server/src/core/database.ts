@@ -1,7 +1,7 @@
 /** The connection pool, transactions and schema migrations. */
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -15,6 +15,15 @@ export type Queryable = Database | Transaction;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export const CONNECTION_TIMEOUT_MS = 5000;
 
+/**
+ * For a peer that disappears without closing its connection: the server stops waiting for the answer,
+ * and PostgreSQL releases a dead instance's locks. Admin commands run long statements, so they omit these.
+ */
+export const SERVER_TIMEOUTS: pg.PoolConfig = {
+  query_timeout: 20_000,
+  idle_in_transaction_session_timeout: 60_000,
+};
+
 const manifestPath = createRequire(import.meta.url).resolve('@planeside/server/package.json');
 const MIGRATIONS_DIRECTORY = path.join(path.dirname(manifestPath), 'migrations');
 
@@ -27,33 +36,42 @@ export function toConnectError(error: unknown, databaseUrl: string): OperatorErr
   );
 }
 
-async function migrateSchema(client: pg.PoolClient): Promise<void> {
+async function migrateSchema(databaseUrl: string, logger: Logger): Promise<void> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  client.on('error', (err) => logger.warn({ err }, 'migration connection lost'));
   try {
+    await client.connect();
     // Instances that start together take turns. Closing the connection releases the lock.
     await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } catch (error) {
+    throw toConnectError(error instanceof DrizzleQueryError ? error.cause : error, databaseUrl);
   } finally {
-    client.release(true);
+    await client.end();
   }
 }
 
-/** Connects and brings the schema up to date. Close it with `database.$client.end()`. */
-export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+/** Brings the schema up to date and opens the pool. Close it with `database.$client.end()`. */
+export async function openDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  timeouts: pg.PoolConfig = {},
+): Promise<Database> {
+  await migrateSchema(databaseUrl, logger);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 12,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    ...timeouts,
   });
   // Without both handlers, a lost connection is an unhandled 'error' event that ends the process.
   const logConnectionError = (err: Error) => logger.warn({ err }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-
-  const client = await pool.connect().catch((error: unknown) => {
-    throw toConnectError(error, databaseUrl);
-  });
-  await migrateSchema(client);
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 

@@ -30,9 +30,14 @@ export async function startEventBus(databaseUrl: string, logger: Logger) {
     });
     listener.on('error', (err) => logger.warn({ err }, 'event listener connection lost'));
     listener.on('notification', ({ channel, payload = '' }) => events.emit(channel as Channel, payload));
-    await listener.connect();
-    await listener.query(CHANNELS.map((channel) => `listen ${channel}`).join(';'));
-    return listener;
+    try {
+      await listener.connect();
+      await listener.query(CHANNELS.map((channel) => `listen ${channel}`).join(';'));
+      return listener;
+    } catch (error) {
+      await listener.end();
+      throw error;
+    }
   }
 
   let client = await connectListener();

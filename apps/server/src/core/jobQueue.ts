@@ -1,12 +1,18 @@
 /** The durable job queue. Payloads hold ids only, so no personal data is stored with a job. */
 import { hash } from 'node:crypto';
+import pMap from 'p-map';
 import PgBoss from 'pg-boss';
 import { acquireLock, runTransaction, type Database, type Transaction } from './database';
 import type { Logger } from './logger';
 import { startLoop, type Stoppable } from './loop';
 
+export interface TripMailJob {
+  tripId: string;
+  recipient: 'station' | 'user';
+}
+
 interface JobPayloads {
-  'trip-mail': { tripId: string };
+  'trip-mail': TripMailJob;
   'code-mail': { codeId: string };
 }
 type JobName = keyof JobPayloads;
@@ -19,6 +25,12 @@ export interface JobQueue {
     name: Name,
     ...payloads: JobPayloads[Name][]
   ): Promise<void>;
+  enqueueDelayed<Name extends JobName>(
+    transaction: Transaction,
+    name: Name,
+    payload: JobPayloads[Name],
+    delaySeconds: number,
+  ): Promise<void>;
   /** `handler` must be idempotent: a job runs again after a failure or a crash. */
   startWorker<Name extends JobName>(
     name: Name,
@@ -29,8 +41,12 @@ export interface JobQueue {
 
 const POLL_INTERVAL_MS = 250;
 const WORKER_CONCURRENCY = 4;
-// A killed instance's job runs again within expiry + maintenance interval + retry delay = 85 s.
-const MAINTENANCE_INTERVAL_SECONDS = 15;
+// pg-boss sorts the whole backlog for each fetch, so a fetch takes many jobs.
+const FETCH_SIZE = 40;
+// A fetched job that has not started by then goes back to the queue, well before it would expire.
+const START_TIMEOUT_MS = 20_000;
+// A killed instance's job runs again within expiry + two maintenance intervals + retry delay = 80 s.
+const MAINTENANCE_INTERVAL_SECONDS = 5;
 const QUEUE_POLICY = {
   expireInSeconds: 60,
   retryDelay: 10,
@@ -59,34 +75,51 @@ export async function startJobQueue(database: Database, logger: Logger): Promise
     for (const name of JOB_NAMES) await boss.createQueue(name, { name, ...QUEUE_POLICY });
   });
 
+  /** Runs one batch of due jobs and returns whether any succeeded. */
+  async function runNextJobs<Payload>(
+    name: JobName,
+    handler: (payload: Payload) => Promise<void>,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    const jobs = await boss.fetch<Payload>(name, { batchSize: FETCH_SIZE });
+    const startDeadline = performance.now() + START_TIMEOUT_MS;
+    const succeededIds: string[] = [];
+
+    async function runJob(job: PgBoss.Job<Payload>): Promise<void> {
+      if (signal.aborted || performance.now() > startDeadline) return;
+      try {
+        await handler(job.data);
+        succeededIds.push(job.id);
+      } catch (err) {
+        logger.warn({ err, jobName: name, jobId: job.id }, 'job failed and will be retried');
+      }
+    }
+    await pMap(jobs, runJob, { concurrency: WORKER_CONCURRENCY });
+
+    const retryIds = jobs.map(({ id }) => id).filter((id) => !succeededIds.includes(id));
+    if (succeededIds.length > 0) await boss.deleteJob(name, succeededIds);
+    if (retryIds.length > 0) await boss.fail(name, retryIds);
+    return succeededIds.length > 0;
+  }
+
   return {
     async enqueue(transaction, name, ...payloads) {
       const jobs = payloads.map((data) => ({ name, data }));
       await boss.insert(jobs, { db: toBossConnection(transaction) });
     },
 
-    startWorker<Name extends JobName>(name: Name, handler: (payload: JobPayloads[Name]) => Promise<void>) {
-      async function runJob(job: PgBoss.Job<JobPayloads[Name]>): Promise<boolean> {
-        try {
-          await handler(job.data);
-          await boss.deleteJob(name, job.id);
-          return true;
-        } catch (err) {
-          logger.warn({ err, jobName: name, jobId: job.id }, 'job failed and will be retried');
-          await boss.fail(name, job.id);
-          return false;
-        }
-      }
-
-      // pg-boss's own work() does not await a job's completion and can crash on a lost connection.
-      return startLoop(`${name} worker`, POLL_INTERVAL_MS, logger, async (signal) => {
-        while (!signal.aborted) {
-          const jobs = await boss.fetch<JobPayloads[Name]>(name, { batchSize: WORKER_CONCURRENCY });
-          const successes = await Promise.all(jobs.map(runJob));
-          if (!successes.includes(true)) return;
-        }
+    async enqueueDelayed(transaction, name, data, delaySeconds) {
+      await boss.insert([{ name, data, startAfter: `${delaySeconds} seconds` }], {
+        db: toBossConnection(transaction),
       });
     },
+
+    // pg-boss's own work() does not await a job's completion and can crash on a lost connection.
+    startWorker: (name, handler) =>
+      startLoop(`${name} worker`, POLL_INTERVAL_MS, logger, async (signal) => {
+        let hasProgress = true;
+        while (hasProgress && !signal.aborted) hasProgress = await runNextJobs(name, handler, signal);
+      }),
 
     stop: () => boss.stop({ graceful: false }),
   };

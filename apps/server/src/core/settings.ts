@@ -3,13 +3,24 @@ import { z } from 'zod';
 import { OperatorError } from './operatorError';
 
 function createUrlSchema(protocol: RegExp, example: string) {
-  return z.string().refine((text) => protocol.test(text), `must be a URL such as ${example}`);
+  // A PostgreSQL URL may have a user and no host (`user@/name?host=/socket`), which `URL` refuses.
+  const isUrl = (text: string) => protocol.test(text) && URL.canParse(text.replace('@/', '@localhost/'));
+  return z.string().refine(isUrl, `must be a URL such as ${example}, with any password percent-encoded`);
 }
 
 function createIntegerSchema(min: number, max: number) {
   const message = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(message).int(message).min(min, message).max(max, message);
 }
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success),
+    'must be true, false or a comma-separated list of IP addresses and ranges',
+  )
+  .refine((list) => !/\/0\b/.test(list), 'must not hold a /0 range, which would trust every client');
 
 const httpUrlSchema = z
   .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
@@ -36,7 +47,7 @@ const serverVariablesSchema = databaseSettingsSchema.extend({
     .default(3000),
   /** A comma-separated list of proxy addresses or ranges; `true` means any loopback or private address. */
   TRUST_PROXY: z
-    .union([z.stringbool().transform((isTrusted) => isTrusted && 'loopback,uniquelocal'), z.string()])
+    .union([z.stringbool().transform((isTrusted) => isTrusted && 'loopback,uniquelocal'), proxyListSchema])
     .default(false),
   RATE_LIMIT_FACTOR: z.coerce.number(FACTOR_MESSAGE).positive(FACTOR_MESSAGE).default(1),
   LOG_LEVEL: z

@@ -18,10 +18,10 @@ async function deleteExpiredRows({ database, getNow }: ServerContext): Promise<v
 }
 
 export function startBackgroundJobs(context: ServerContext): Stoppable {
-  const { database, jobs, logger, settings } = context;
+  const { jobs, logger, settings } = context;
   const mailer = createMailer(settings);
   const workers = [
-    jobs.startWorker('trip-mail', ({ tripId }) => sendTripMail(database, mailer, tripId)),
+    jobs.startWorker('trip-mail', (job) => sendTripMail(context, mailer, job)),
     jobs.startWorker('code-mail', ({ codeId }) => sendCodeMail(context, mailer, codeId)),
     startLoop('clean-up', HOUR_MS, logger, () => deleteExpiredRows(context)),
     ...startNotamWorkers(context),

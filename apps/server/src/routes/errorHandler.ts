@@ -6,11 +6,12 @@ import { createDeletedAccountError } from '../services/profiles';
 
 export const BODY_LIMIT_BYTES = 64 * 1024;
 
-// SQLSTATE classes: connection exception, rollback (deadlock), insufficient resources, operator intervention.
-const TRANSIENT_SQL_STATE = /^(08|40|53|57)/;
-// node-postgres reports a lost connection or a pool timeout as a plain Error without a code.
+// SQLSTATE classes: connection exception, transaction state (read-only after a failover), authorization,
+// rollback (deadlock), insufficient resources, object state (closed to connections), operator intervention.
+const TRANSIENT_SQL_STATE = /^(08|25|28|40|53|55|57)/;
+// node-postgres reports a lost connection or a timeout as a plain Error without a code.
 const CONNECTION_FAILURE_MESSAGE =
-  /^(Connection terminated|Client .*not queryable|timeout exceeded when trying to connect)/;
+  /^(Connection terminated|Client .*not queryable|timeout exceeded when trying to connect|Query read timeout)/;
 
 function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE.test(error.code ?? '');

@@ -12,6 +12,7 @@ import { registerApiDocs } from './apiDocs';
 import { registerBackOfficeRoutes } from './backOffice';
 import { registerDiagramRoutes } from './diagrams';
 import { BODY_LIMIT_BYTES, handleError } from './errorHandler';
+import { registerGracefulClose } from './gracefulClose';
 import { requireBackOfficeKey, requireSession } from './guards';
 import { registerGuideRoute } from './guide';
 import { registerHealthRoute } from './health';
@@ -55,8 +56,11 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // A request on an open connection is still served while stopping; the database closes afterwards.
+    return503OnClosing: false,
   });
 
+  registerGracefulClose(router);
   configureJson(router);
   router.setErrorHandler(handleError);
   router.setNotFoundHandler(() => {

@@ -1,8 +1,8 @@
 /** The socket.io endpoint. A socket hears its own user only and closes when its session ends. */
 import type { InboxMessage } from '@planeside/domain/notification';
 import { Server, type Socket } from 'socket.io';
-import type { ServerContext } from '../services/context';
 import { hashSecret } from '../core/secrets';
+import type { ServerContext } from '../services/context';
 import { createSessionFinder } from '../services/sessions';
 import type { Router } from './router';
 
@@ -40,8 +40,20 @@ export function registerLiveUpdates(router: Router, context: ServerContext): voi
     );
   });
 
+  async function closeIfSessionEnded(socket: LiveSocket): Promise<void> {
+    try {
+      if (!(await findSession(readToken(socket)))) socket.disconnect(true);
+    } catch (err) {
+      logger.warn({ err }, 'socket session look-up failed');
+      // Closing the transport makes the client reconnect, authenticate and catch up.
+      socket.conn.close();
+    }
+  }
+
   io.on('connection', async (socket) => {
     await socket.join([`user:${socket.data.userId}`, `session:${hashSecret(readToken(socket))}`]);
+    // A `session_ended` event between the handshake's look-up and the join reached no socket.
+    await closeIfSessionEnded(socket);
   });
 
   events.on('notification_created', (payload) => {
@@ -53,16 +65,8 @@ export function registerLiveUpdates(router: Router, context: ServerContext): voi
 
   // While the listener was down, both notifications and the ends of sessions may have been missed.
   async function resyncSockets(): Promise<void> {
-    for (const socket of [...io.sockets.sockets.values()]) {
-      try {
-        if (await findSession(readToken(socket))) socket.emit('resync');
-        else socket.disconnect(true);
-      } catch (err) {
-        logger.warn({ err }, 'socket session look-up failed');
-        // Closing the transport makes the client reconnect, authenticate and catch up.
-        socket.conn.close();
-      }
-    }
+    await Promise.all([...io.sockets.sockets.values()].map(closeIfSessionEnded));
+    io.emit('resync');
   }
   events.on('reconnected', () => void resyncSockets());
 

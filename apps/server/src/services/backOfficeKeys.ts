@@ -1,4 +1,5 @@
 /** Creating, finding and revoking back-office keys. */
+import { createRequiredLineSchema } from '@planeside/domain/text';
 import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { OperatorError } from '../core/operatorError';
@@ -8,6 +9,9 @@ import { stations } from '../models/stations';
 
 export type BackOfficeKey = Omit<typeof backOfficeKeys.$inferSelect, 'keyHash'>;
 
+const KEY_NAME_MESSAGE = 'A key name is one line of 1 to 100 characters, with no space at either end.';
+const keyNameSchema = createRequiredLineSchema(100, KEY_NAME_MESSAGE);
+
 const KEY_COLUMNS = {
   name: backOfficeKeys.name,
   stationIds: backOfficeKeys.stationIds,
@@ -16,6 +20,7 @@ const KEY_COLUMNS = {
 
 /** Returns the key, which cannot be read again. An empty `stationIds` grants every station. */
 export async function createKey(database: Database, name: string, stationIds: string[]): Promise<string> {
+  if (keyNameSchema.safeParse(name).data !== name) throw new OperatorError(KEY_NAME_MESSAGE);
   const rows = await database
     .select({ id: stations.id })
     .from(stations)

@@ -1,5 +1,6 @@
 /** Sends mail through the operator's SMTP server. */
 import { createTransport } from 'nodemailer';
+import { LoggableError } from '../../core/logger';
 import type { Settings } from '../../core/settings';
 import { renderMailBody, type MailBody } from './layout';
 
@@ -9,6 +10,23 @@ export interface OutgoingMail extends MailBody {
   to: string;
   replyTo?: string;
   subject: string;
+}
+
+/** The SMTP server is working but refused this one message or its recipient. */
+export class MailRefusedError extends LoggableError {
+  readonly isPermanent: boolean;
+
+  constructor(responseCode: number) {
+    super(`the SMTP server refused the message with code ${responseCode}`);
+    this.isPermanent = responseCode >= 500;
+  }
+}
+
+/** Any failure other than a refusal of the recipient or content affects all mail, and is returned as it is. */
+function toSendError(error: unknown): unknown {
+  const { command, responseCode } = error as { command?: string; responseCode?: number };
+  const isRefusal = responseCode && (command === 'RCPT TO' || command === 'DATA');
+  return isRefusal ? new MailRefusedError(responseCode) : error;
 }
 
 export interface Mailer {
@@ -32,7 +50,18 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
   return {
     async send({ id, to, replyTo, subject, ...body }) {
       const messageId = `<${id}@${hostname}>`;
-      await transport.sendMail({ from: MAIL_FROM, to, replyTo, subject, messageId, ...renderMailBody(body) });
+      try {
+        await transport.sendMail({
+          from: MAIL_FROM,
+          to,
+          replyTo,
+          subject,
+          messageId,
+          ...renderMailBody(body),
+        });
+      } catch (error) {
+        throw toSendError(error);
+      }
     },
     close: () => transport.close(),
   };

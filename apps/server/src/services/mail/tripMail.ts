@@ -4,7 +4,9 @@ import { describeChanges, describeRequest, joinParts } from '@planeside/domain/r
 import type { Station } from '@planeside/domain/station';
 import { formatDayZulu } from '@planeside/domain/time';
 import type { TimelineKind } from '@planeside/domain/trip';
+import { isStationAnswer } from '@planeside/domain/tripLifecycle';
 import { describeFlight } from '@planeside/domain/tripText';
+import type { TripMailJob } from '../../core/jobQueue';
 import type { MailBody } from './layout';
 
 const HEADINGS: Record<TimelineKind, string> = {
@@ -15,6 +17,10 @@ const HEADINGS: Record<TimelineKind, string> = {
   changed: 'Changed by the station',
   completed: 'Completed trip',
 };
+
+export function getMailRecipient(kind: TimelineKind): TripMailJob['recipient'] {
+  return isStationAnswer(kind) ? 'user' : 'station';
+}
 
 export function composeTripMail(
   trip: TripSnapshot,

@@ -9,6 +9,7 @@ import type { JobQueue } from '../../core/jobQueue';
 import { LoggableError } from '../../core/logger';
 import { stations } from '../../models/stations';
 import { tripChanges, trips } from '../../models/trips';
+import { getMailRecipient } from '../mail/tripMail';
 
 /** Limits a query to the trips that the caller may see. `undefined` allows every trip. */
 export type TripAccess = SQL | undefined;
@@ -70,7 +71,10 @@ export async function recordChange(
   await transaction
     .insert(tripChanges)
     .values({ tripId: trip.id, stationId: trip.stationId, kind: snapshot.change.kind, snapshot });
-  await jobs.enqueue(transaction, 'trip-mail', { tripId: trip.id });
+  await jobs.enqueue(transaction, 'trip-mail', {
+    tripId: trip.id,
+    recipient: getMailRecipient(snapshot.change.kind),
+  });
   return snapshot;
 }
 
