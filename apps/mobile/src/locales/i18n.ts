@@ -6,6 +6,7 @@ import { common } from './en/common';
 import { conditions } from './en/conditions';
 import { contact } from './en/contact';
 import { delivery } from './en/delivery';
+import { diagram } from './en/diagram';
 import { inbox } from './en/inbox';
 import { local } from './en/local';
 import { profile } from './en/profile';
@@ -23,6 +24,7 @@ const translation = {
   conditions,
   contact,
   delivery,
+  diagram,
   inbox,
   local,
   prearrival,

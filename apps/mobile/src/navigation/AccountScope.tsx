@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ContactSheet } from '../components/contact/ContactSheet';
 import { AccountContext } from '../hooks/useAccount';
+import { useDiagramSync } from '../hooks/useDiagramSync';
 import { useHasElapsed } from '../hooks/useHasElapsed';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
@@ -15,6 +16,7 @@ const DEFERRED_WORK_DELAY_MS = 300;
 
 /** Work that can wait until the first screen is drawn. */
 function DeferredWork() {
+  useDiagramSync();
   useWeatherPrefetch();
   useLiveUpdates();
   useNotificationTaps();

@@ -6,6 +6,7 @@ import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { DiagramScreen } from '../screens/diagram/DiagramScreen';
 import { ChooseStationScreen } from '../screens/prearrival/ChooseStationScreen';
 import { ConfirmationScreen } from '../screens/prearrival/ConfirmationScreen';
 import { EditTripScreen } from '../screens/prearrival/EditTripScreen';
@@ -13,6 +14,7 @@ import { PreArrivalScreen } from '../screens/prearrival/PreArrivalScreen';
 import { AircraftScreen } from '../screens/profile/AircraftScreen';
 import { ContactDetailsScreen } from '../screens/profile/ContactDetailsScreen';
 import { LoyaltyProgramScreen } from '../screens/profile/LoyaltyProgramScreen';
+import { OfflineDiagramsScreen } from '../screens/profile/OfflineDiagramsScreen';
 import { PlaceScreen } from '../screens/stations/local/PlaceScreen';
 import { TripScreen } from '../screens/trips/TripScreen';
 import { useSessionStore } from '../stores/session';
@@ -47,6 +49,7 @@ function RootStack() {
         <Stack.Group>
           <Stack.Screen name="Home" getComponent={() => HomeTabs} />
           <Stack.Screen name="ContactDetails" getComponent={() => ContactDetailsScreen} />
+          <Stack.Screen name="OfflineDiagrams" getComponent={() => OfflineDiagramsScreen} />
           <Stack.Screen
             name="Aircraft"
             getComponent={() => AircraftScreen}
@@ -62,6 +65,13 @@ function RootStack() {
             name="Station"
             getComponent={() => StationTabs}
             getId={({ params }) => params.stationId}
+          />
+          <Stack.Screen
+            name="Diagram"
+            getComponent={() => DiagramScreen}
+            getId={({ params }) => params.stationId}
+            // On iOS, a pan to the right would otherwise close the viewer.
+            options={{ gestureEnabled: false }}
           />
           <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
 

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '../components/PendingScreen';
 import { useStation } from '../hooks/useNetwork';
+import { AirportTab } from '../screens/stations/airport/AirportTab';
 import { LocalTab } from '../screens/stations/local/LocalTab';
 import { OverviewTab } from '../screens/stations/OverviewTab';
 import { ServicesTab } from '../screens/stations/ServicesTab';
@@ -28,6 +29,7 @@ export function StationTabs({ route }: RootScreenProps<'Station'>) {
       >
         <Tabs.Screen name="Overview">{() => <OverviewTab station={station} />}</Tabs.Screen>
         <Tabs.Screen name="Services">{() => <ServicesTab station={station} />}</Tabs.Screen>
+        <Tabs.Screen name="Airport">{() => <AirportTab station={station} />}</Tabs.Screen>
         <Tabs.Screen name="Weather">{() => <WeatherTab station={station} />}</Tabs.Screen>
         <Tabs.Screen name="Local">{() => <LocalTab station={station} />}</Tabs.Screen>
       </Tabs.Navigator>

@@ -28,10 +28,12 @@ const SIGNED_IN_CONFIG: NonNullable<LinkingOptions<RootParams>['config']> = {
       screens: { Stations: '', Favorites: 'favorites', Trips: 'trips', Inbox: 'inbox', Profile: 'profile' },
     },
     ContactDetails: 'profile/details',
+    OfflineDiagrams: 'profile/diagrams',
     Aircraft: 'profile/aircraft/:aircraftId?',
     LoyaltyProgram: 'profile/programs/:programId?',
 
     Station: STATION_CONFIG,
+    Diagram: 'stations/:stationId/diagram',
     Place: 'stations/:stationId/local/:placeId',
     ChooseStation: 'pre-arrival',
 

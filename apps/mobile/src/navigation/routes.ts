@@ -26,11 +26,13 @@ export type RootParams = {
 
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   ContactDetails: undefined;
+  OfflineDiagrams: undefined;
   /** Without an id, these two add an entry. */
   Aircraft: { aircraftId?: string } | undefined;
   LoyaltyProgram: { programId?: string } | undefined;
 
   Station: { stationId: string; screen?: keyof StationTabParams };
+  Diagram: { stationId: string };
   Place: { stationId: string; placeId: string };
   /** Leads to `PreArrival`, passing `previousLegId` on. */
   ChooseStation: { previousLegId?: string } | undefined;

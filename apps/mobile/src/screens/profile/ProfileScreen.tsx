@@ -9,6 +9,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { AboutRow } from './AboutRow';
 import { DeviceSettings } from './DeviceSettings';
 import { IdentityCard } from './IdentityCard';
+import { OfflineDiagramsRow } from './OfflineDiagramsRow';
 import { AircraftList, LoyaltyProgramList } from './ProfileLists';
 import { SignOutRow } from './SignOutRow';
 
@@ -32,6 +33,8 @@ export function ProfileScreen() {
     <>
       <DeviceSettings />
       <Card>
+        <OfflineDiagramsRow />
+        <Divider />
         <AboutRow />
         <Divider />
         <SignOutRow />
