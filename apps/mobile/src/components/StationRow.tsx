@@ -9,6 +9,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyleHook } from '../hooks/useTheme';
 import { showStationContacts } from '../stores/contactSheet';
 import { RADIUS, SPACE } from '../theme/metrics';
+import { SavedDiagramMark } from './diagram/SavedDiagramMark';
 import { IconButton } from './ui/Button';
 import { Card } from './ui/Card';
 import { Icon } from './ui/Icon';
@@ -61,6 +62,7 @@ export const StationRow = memo(function StationRow(props: StationRowProps) {
             })}
           </Text>
         )}
+        <SavedDiagramMark station={station} now={now} />
         {isFavorite && <Icon name="star" size={18} color="star" />}
       </Row>
     </View>
