@@ -8,6 +8,7 @@ import { createKey } from '../../apps/server/src/services/backOfficeKeys';
 import { createHttpClient, requireSuccess } from '../../dev/httpClient';
 import { startMailCatcher } from '../../dev/mailCatcher';
 import { createTemporaryDatabase } from '../../dev/postgres';
+import { getTemporarySettings } from '../../dev/temporarySettings';
 import { createEmail, TEST_PASSWORD, TEST_STATIONS } from './fixtures';
 
 /** `environment` adds to or overrides the server's settings. */
@@ -15,11 +16,7 @@ export async function startTestServer({ environment = {}, network = TEST_STATION
   const temporaryDatabase = await createTemporaryDatabase();
   const mail = await startMailCatcher();
   const settings = readSettings(serverSettingsSchema, {
-    DATABASE_URL: temporaryDatabase.url,
-    PUBLIC_URL: 'https://api.fbo.example',
-    SMTP_URL: mail.smtpUrl,
-    MAIL_FROM: 'Planeside <no-reply@fbo.example>',
-    PORT: '0',
+    ...getTemporarySettings(temporaryDatabase, mail),
     ...environment,
   });
   const clock = { offsetMs: 0 };

@@ -5,8 +5,10 @@ import { waitForStopSignal } from './core/signals';
 import { startServer } from './server';
 
 await runEntryPoint(async () => {
+  // Installed first, so that a signal during start-up also leads to an orderly stop.
+  const stopSignal = waitForStopSignal();
   const server = await startServer(readSettings(serverSettingsSchema, process.env));
-  await waitForStopSignal();
+  await stopSignal;
   server.context.logger.info('stopping');
   await server.stop();
 });

@@ -13,6 +13,7 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Transaction;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+export const POOL_SIZE = 12;
 export const CONNECTION_TIMEOUT_MS = 5000;
 
 /**
@@ -63,7 +64,7 @@ export async function openDatabase(
   await migrateSchema(databaseUrl, logger);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: 12,
+    max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     ...timeouts,

@@ -19,10 +19,15 @@ export function toTripRow(trip: Trip): typeof trips.$inferInsert {
   return { id, userId, stationId, isOpen: isTripOpen(trip), etaUtc: new Date(trip.etaUtc), document: trip };
 }
 
-export function toSnapshot({ timeline, flightEvents: _flightEvents, ...trip }: Trip): TripSnapshot {
+/** The row for the trip's newest timeline entry. */
+export function toChangeRow({
+  timeline,
+  flightEvents: _flightEvents,
+  ...trip
+}: Trip): typeof tripChanges.$inferInsert {
   const change = timeline.at(-1);
   if (!change) throw new LoggableError(`trip ${trip.id} has an empty timeline`);
-  return { ...trip, change };
+  return { tripId: trip.id, stationId: trip.stationId, kind: change.kind, snapshot: { ...trip, change } };
 }
 
 function selectTrip(queryable: Queryable, tripId: string, access: TripAccess) {
@@ -67,15 +72,10 @@ export async function recordChange(
   jobs: JobQueue,
   trip: Trip,
 ): Promise<TripSnapshot> {
-  const snapshot = toSnapshot(trip);
-  await transaction
-    .insert(tripChanges)
-    .values({ tripId: trip.id, stationId: trip.stationId, kind: snapshot.change.kind, snapshot });
-  await jobs.enqueue(transaction, 'trip-mail', {
-    tripId: trip.id,
-    recipient: getMailRecipient(snapshot.change.kind),
-  });
-  return snapshot;
+  const row = toChangeRow(trip);
+  await transaction.insert(tripChanges).values(row);
+  await jobs.enqueue(transaction, 'trip-mail', { tripId: trip.id, recipient: getMailRecipient(row.kind) });
+  return row.snapshot;
 }
 
 /** Reads through `transaction`: waiting for the catalog here could exhaust the connection pool. */
