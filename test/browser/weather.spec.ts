@@ -1,7 +1,7 @@
-/** The Weather tab, and weather fetched ahead for trips. */
+/** The Weather tab, weather fetched ahead for trips, and the forecast at an ETA. */
 import { DAY_MS, HOUR_MS } from '@planeside/domain/time';
 import { buildUnsetWeather, getTimeFromNow } from '../support/fixtures';
-import { buildNotam, buildWeather } from '../support/weatherFixtures';
+import { buildNotam, buildWeather, formatHoursFromNow } from '../support/weatherFixtures';
 import { expect, test } from './support/fixtures';
 
 const WEATHER_PATH = /\/stations\/[^/]+\/weather$/;
@@ -63,8 +63,8 @@ test('weather fetched ahead for a trip shows offline two days later, marked as o
   await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
   await page.reload();
 
-  await expect(getPart(page, 'METAR')).toContainText(/Stale.*Not up to date.*inHg/);
-  await expect(getPart(page, 'TAF')).toContainText('This TAF expired');
+  await expect(getPart(page, 'METAR')).toContainText(/Stale.*METAR KTEB/);
+  await expect(getPart(page, 'TAF')).toContainText(/Not up to date.*This TAF expired/);
   await expect(getPart(page, 'Next 24 hours')).toContainText('The saved forecast has run out.');
 });
 
@@ -97,7 +97,7 @@ test('missing and unreadable values never read as fine weather', async ({ app, p
   await expect(getPart(page, 'METAR')).toContainText(/WindNot reported.*CeilingNot reported/);
   await expect(app.getText('32 °C, dew point not reported')).toBeVisible();
   await expect(app.getText('Not decoded: Q10X9')).toBeVisible();
-  await expect(app.getText(/^This TAF was canceled/)).toBeVisible();
+  await expect(app.getText(/^This TAF was cancelled/)).toBeVisible();
 });
 
 test('NOTAMs show permanent and estimated ends, and a schedule without a verdict on now', async ({
@@ -157,4 +157,20 @@ test('pending NOTAMs appear without a refresh by the user', async ({ app, page }
   await serveWeather(page, buildWeather());
 
   await expect(app.getText('TWY Q CLSD')).toBeVisible();
+});
+
+test('Trip Detail shows the forecast at the ETA and leads to the Weather tab', async ({ app, page }) => {
+  const user = await app.createUser();
+  const trip = await user.submitTrip({ stationId: 'ams', etaUtc: getTimeFromNow(8 * HOUR_MS) });
+  const changes = `BECMG ${formatHoursFromNow(2, 4)} 4000 RA BKN008 TEMPO ${formatHoursFromNow(6, 12)} 1200 +RA`;
+  await serveWeather(page, buildWeather({ tafBody: `24015KT CAVOK ${changes}` }));
+  await page.goto(`/trips/${trip.id}`);
+  await app.submitSignIn(user);
+
+  await expect(app.getText('240° 15 kt · 4,000 m · rain · broken 800 ft')).toBeVisible();
+  await expect(app.getText('1,200 m · heavy rain')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.pressButton('Full weather');
+  await expect(app.getText(/^METAR EHAM/)).toBeVisible();
 });

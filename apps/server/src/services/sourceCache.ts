@@ -9,7 +9,7 @@ import { getRetryAfterMs } from '../sources/http';
 
 /** How long a reader waits for a source. The load goes on afterwards, for the next reader. */
 export const SOURCE_WAIT_MS = 2500;
-const POLL_INTERVAL_MS = 50;
+const LOCK_CHECK_INTERVAL_MS = 50;
 /** Longer than any load, so a lock expires only when its instance has died. */
 const LOCK_DURATION_MS = 30 * SECOND_MS;
 const MIN_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -95,7 +95,7 @@ export function createSourceCache(database: Database, logger: Logger, getNow: ()
       const remainingMs = deadline - performance.now();
       if (remainingMs <= 0) return { status: 'pending', entry };
 
-      if (isLocked || !(await tryLock(request))) await sleep(POLL_INTERVAL_MS);
+      if (isLocked || !(await tryLock(request))) await sleep(LOCK_CHECK_INTERVAL_MS);
       else await Promise.race([startLoad(request), sleep(remainingMs, null, { ref: false })]);
     }
   }

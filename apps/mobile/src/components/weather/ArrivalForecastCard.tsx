@@ -1,6 +1,7 @@
 /** What the TAF forecasts for a trip's ETA. Renders nothing unless the TAF covers it. */
 import { formatTimestamp } from '@planeside/domain/time';
 import type { Trip } from '@planeside/domain/trip';
+import { isTripUpcoming } from '@planeside/domain/tripRules';
 import { CONDITION_ELEMENTS } from '@planeside/domain/weatherConditions';
 import { getForecastAt } from '@planeside/domain/weatherForecast';
 import { useNavigation } from '@react-navigation/native';
@@ -15,10 +16,9 @@ import { CategoryChip } from './CategoryChip';
 import { PeriodRow } from './PeriodRow';
 import { OutdatedNotice, UndecodedNotice } from './WeatherNotices';
 
-export function ArrivalForecastCard({ trip }: { trip: Pick<Trip, 'stationId' | 'etaUtc'> }) {
+function ArrivalForecast({ trip, now }: { trip: Trip; now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
   const report = useWeather(trip.stationId).data;
   const taf = report?.taf;
   const forecast = taf && getForecastAt(taf, trip.etaUtc);
@@ -49,4 +49,10 @@ export function ArrivalForecastCard({ trip }: { trip: Pick<Trip, 'stationId' | '
       />
     </Card>
   );
+}
+
+/** A past or cancelled trip shows no forecast and fetches none. */
+export function ArrivalForecastCard({ trip }: { trip: Trip }) {
+  const now = useNow();
+  return isTripUpcoming(trip, now) && <ArrivalForecast trip={trip} now={now} />;
 }

@@ -47,7 +47,7 @@ export const weather = {
   },
   taf: {
     none: 'No report. This airport has no current TAF.',
-    cancelled: 'This TAF was canceled. No forecast is in effect.',
+    cancelled: 'This TAF was cancelled. No forecast is in effect.',
     expired: 'This TAF expired {{time}}.',
     amended: 'Amended',
     corrected: 'Corrected',

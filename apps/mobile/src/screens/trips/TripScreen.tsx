@@ -15,6 +15,7 @@ import { StackHeader } from '../../components/ui/Header';
 import { ListRow } from '../../components/ui/ListRow';
 import { CardColumns, ScrollBody } from '../../components/ui/ScrollBody';
 import { Row } from '../../components/ui/Stack';
+import { ArrivalForecastCard } from '../../components/weather/ArrivalForecastCard';
 import { usePalette } from '../../hooks/useTheme';
 import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../hooks/usePlatform';
@@ -85,6 +86,7 @@ function TripDetail(props: LoadedTrip) {
               <DeliveryCard {...props} />
               <StationChangeCard trip={trip} />
               <TimelineCard trip={trip} />
+              <ArrivalForecastCard trip={trip} />
             </>
           }
           second={

@@ -9,7 +9,7 @@ import type { ServerContext } from '../context';
 import { SOURCE_WAIT_MS, type CacheResult } from '../sourceCache';
 import { listNotams } from './notamList';
 
-const POLL_INTERVAL_MS = 100;
+const LOAD_CHECK_INTERVAL_MS = 100;
 /** The share of the pull interval for which a result is reused without asking the database. */
 const REUSE_FRACTION = 0.05;
 
@@ -48,7 +48,7 @@ export function createNotamReader({ database, settings, getNow }: ServerContext)
     let result = await readStored(icao);
     if (result.status !== 'current') await recordMiss(icao);
     while (result.status === 'pending' && performance.now() < deadline) {
-      await sleep(POLL_INTERVAL_MS);
+      await sleep(LOAD_CHECK_INTERVAL_MS);
       result = await readStored(icao);
     }
     if (result.status === 'current') recentByIcao.set(icao, { result, readAtMs });
