@@ -22,6 +22,8 @@ test('a new user files a request, the station is mailed and confirms it', async 
   await app.getField('Password').fill(TEST_PASSWORD);
   await app.pressButton('Create account');
   await completeForm(app, 'EHAM');
+  await app.getField('Tail number').fill('n123ab');
+  await app.getField('Aircraft type').fill('glf6');
   await enterContactDetails(app);
   await app.pressButton('Submit');
   await expect(app.getText('Sent')).toBeVisible();

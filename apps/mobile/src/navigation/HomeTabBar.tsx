@@ -43,24 +43,18 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
           const isSelected = index === state.index;
           const color = isSelected ? 'action' : 'secondary';
           const count = name === 'Inbox' ? unreadCount : 0;
+          const badgeText = count > 99 ? '99+' : String(count);
           return (
             <Touchable
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              aria-label={count > 0 ? t('common.unreadTab', { label, count }) : label}
+              aria-label={count > 0 ? t('common.unreadTab', { label, badgeText }) : label}
               onPress={() => selectTab(navigation, route)}
               style={styles.tab}
             >
               <View style={[styles.iconBox, isSelected && styles.selectedIconBox]}>
                 <Icon name={TAB_ICONS[name]} size={22} color={color} />
-                {count > 0 && (
-                  <View style={styles.badge}>
-                    <Text variant="caption" color="card" allowFontScaling={false}>
-                      {count > 9 ? '9+' : count}
-                    </Text>
-                  </View>
-                )}
               </View>
               <Text
                 variant="caption"
@@ -71,6 +65,13 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
               >
                 {label}
               </Text>
+              {count > 0 && (
+                <View style={styles.badge}>
+                  <Text variant="caption" color="card" allowFontScaling={false}>
+                    {badgeText}
+                  </Text>
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -102,8 +103,10 @@ const useStyles = createStyleHook((palette) => ({
   label: { fontSize: 11 },
   badge: {
     position: 'absolute',
-    top: -2,
-    right: -6,
+    top: '50%',
+    left: '50%',
+    marginTop: -27,
+    marginLeft: 6,
     minWidth: 18,
     paddingHorizontal: SPACE.xs,
     paddingVertical: 1,

@@ -31,5 +31,5 @@ export const common = {
     Inbox: 'Inbox',
     Profile: 'Profile',
   },
-  unreadTab: '{{label}}, {{count}} unread',
+  unreadTab: '{{label}}, {{badgeText}} unread',
 };
