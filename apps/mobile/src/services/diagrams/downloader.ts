@@ -7,7 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import type { FileStorage } from '../../platform/fileStorage';
 import type { DiagramStore } from './diagramStore';
 import { areImagesSaved, listImages, listRequiredEditions } from './editionRules';
-import { downloadImage } from './imageDownload';
+import { downloadImage, HashMismatchError } from './imageDownload';
 
 export type SaveFailure = 'offline' | 'failed' | 'storage';
 
@@ -76,7 +76,9 @@ export function createDownloader(store: DiagramStore, options: DownloaderOptions
     } catch (error) {
       if (signal.aborted) return null;
       const kind = classifySaveFailure(error);
-      if (kind === 'failed') options.onError('save diagram', error);
+      // A full disk or a damaged transfer is shown to the user, and is no defect to report.
+      const isExpected = error instanceof StorageError || error instanceof HashMismatchError;
+      if (!isExpected) options.onError('save diagram', error);
       endJob(station.icao, { isSaving: false, lastFailure: { kind, time: options.getNow() } });
       return kind;
     }

@@ -8,6 +8,11 @@ export interface DownloadedImage {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+/** The image was cut short or altered in transit. */
+export class HashMismatchError extends Error {
+  override readonly name = 'HashMismatchError';
+}
+
 export async function hasExpectedHash(
   files: FileStorage,
   image: DiagramImage,
@@ -25,5 +30,5 @@ export async function downloadImage(
 ): Promise<DownloadedImage> {
   const bytes = await api.fetchDiagramImage(image.sha256, signal);
   if (await hasExpectedHash(files, image, bytes)) return { image, bytes };
-  throw new Error('downloaded diagram image does not match its sha256');
+  throw new HashMismatchError('downloaded diagram image does not match its sha256');
 }
