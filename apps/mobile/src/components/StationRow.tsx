@@ -47,7 +47,7 @@ export const StationRow = memo(function StationRow(props: StationRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasSideColumn = !accessory && width / fontScale >= SIDE_COLUMN_MIN_WIDTH;
+  const hasSideColumn = !accessory && distanceM === undefined && width / fontScale >= SIDE_COLUMN_MIN_WIDTH;
 
   const facts = (
     <View style={hasSideColumn ? styles.factColumn : styles.factLine}>

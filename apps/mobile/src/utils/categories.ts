@@ -1,4 +1,5 @@
 /** Grouping by a free-text category, ignoring case and accents. */
+import { groupBy } from '@planeside/domain/groupBy';
 import { normalizeSearchText } from '@planeside/domain/stationSearch';
 
 interface Categorized {
@@ -7,12 +8,8 @@ interface Categorized {
 
 /** Each category once, in the order and spelling of its first use. */
 export function listCategories(items: readonly Categorized[]): string[] {
-  const categoryByKey = new Map<string, string>();
-  for (const { category } of items) {
-    const key = normalizeSearchText(category);
-    if (!categoryByKey.has(key)) categoryByKey.set(key, category);
-  }
-  return [...categoryByKey.values()];
+  const groups = groupBy(items, ({ category }) => normalizeSearchText(category));
+  return [...groups.values()].flatMap(([firstItem]) => firstItem?.category ?? []);
 }
 
 export function filterByCategory<Item extends Categorized>(items: readonly Item[], category: string): Item[] {

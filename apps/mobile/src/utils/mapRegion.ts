@@ -11,8 +11,10 @@ export interface MapRegion extends Coordinates {
 const MAX_LNG_SPAN = 358;
 const MAX_LATITUDE = 85;
 const PADDING_FACTOR = 1.5;
-const SURROUNDINGS_SPAN = 12;
+const SURROUNDINGS_SPAN = 16;
 const MIN_CLUSTER_SPAN = 0.01;
+/** How far above the center a selection is placed, as a fraction of the map's height. */
+const SELECTION_OFFSET = 0.2;
 
 export const WORLD_REGION: MapRegion = { lat: 10, lng: 0, latSpan: 120, lngSpan: MAX_LNG_SPAN };
 
@@ -52,4 +54,12 @@ export function getClusterRegion(points: readonly Coordinates[], visibleRegion: 
     latSpan: Math.min(region.latSpan, visibleRegion.latSpan / 2),
     lngSpan: Math.min(region.lngSpan, visibleRegion.lngSpan / 2),
   };
+}
+
+/** Pans, without zooming, so that the selected `points` are clear of the card at the bottom of the map. */
+export function getSelectionRegion(points: readonly Coordinates[], visibleRegion: MapRegion): MapRegion {
+  const region = fitRegion(points, MIN_CLUSTER_SPAN);
+  const lat = Math.max(region.lat - visibleRegion.latSpan * SELECTION_OFFSET, -MAX_LATITUDE);
+  // With a negligible `latSpan`, `lngSpan` alone sets the zoom, which is then the same at any latitude.
+  return { ...region, lat, lngSpan: Math.min(visibleRegion.lngSpan, MAX_LNG_SPAN) };
 }

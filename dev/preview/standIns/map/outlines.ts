@@ -10,7 +10,7 @@ import { unitProjection, type Viewport } from './projection';
 
 const MAP_COLORS = {
   light: { sea: '#dbe7f3', land: '#f8fafc', border: '#b9c9dc' },
-  dark: { sea: '#0b1627', land: '#1e293b', border: '#42546e' },
+  dark: { sea: '#12233b', land: '#2b3c56', border: '#506482' },
 };
 /** The world's width in pixels from which the fine outlines are drawn. */
 const FINE_MIN_SCALE = 2000;

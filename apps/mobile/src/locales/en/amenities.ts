@@ -1,7 +1,6 @@
 /** Wording of Station Detail's Services tab. */
 export const amenities = {
   request: 'Request',
-  requestService: 'Request {{service}}',
   emptyTitle: 'No services listed',
   emptyText: 'The station can tell you what it offers.',
   contact: 'Contact the station',

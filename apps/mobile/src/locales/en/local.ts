@@ -34,7 +34,7 @@ export const local = {
     NW: 'northwest',
   },
   north: 'N',
-  straightLine: 'From the station, in a straight line',
+  straightLine: 'Direct from the station',
   pick: 'Our pick',
   recommendedBy: 'Recommended by our team at {{station}}',
   askStation: 'Ask the station about it',

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useGutters } from '../../hooks/useGutters';
-import { SPACE } from '../../theme/metrics';
+import { PAGE_MAX_WIDTH, SPACE } from '../../theme/metrics';
 
 export function ChipBar({ children }: { children: ReactNode }) {
   return (
@@ -19,6 +19,6 @@ export function ChipBar({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
+  bar: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', width: '100%', maxWidth: PAGE_MAX_WIDTH },
   content: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -13,6 +13,8 @@ import { useFavorites } from '../../hooks/useFavorites';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNow } from '../../hooks/useNow';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { FAVORITES_KEY } from '../../services/favorites';
 import { showToast } from '../../stores/toasts';
 import { FavoriteRow } from './FavoriteRow';
 
@@ -43,6 +45,7 @@ export function FavoritesScreen() {
   const now = useNow();
   const { favoriteIds, setFavorite, refetch } = useFavorites();
   const stations = useNetwork().data?.filter(({ id }) => favoriteIds.has(id)) ?? [];
+  useRefetchOnFocus(FAVORITES_KEY);
 
   function removeFavorite({ id, name }: StationDetail): void {
     setFavorite(id, false);

@@ -34,7 +34,6 @@ function AmenityRow({ station, amenity }: { station: StationDetail; amenity: Ame
   }
   return (
     <Touchable
-      aria-label={t('amenities.requestService', { service })}
       onPress={() => navigation.navigate('PreArrival', { stationId: station.id, service })}
       style={styles.row}
     >
@@ -66,13 +65,25 @@ function CategoryCard({ station, category }: { station: StationDetail; category:
   );
 }
 
+/** The index of the first category in the second column, chosen to even out the columns' row counts. */
+function getSplitIndex(amenities: Amenity[], categories: string[]): number {
+  let remainingRowCount = (amenities.length + categories.length) / 2;
+  for (const [index, category] of categories.entries()) {
+    const rowCount = filterByCategory(amenities, category).length + 1;
+    if (remainingRowCount < rowCount / 2) return index;
+    remainingRowCount -= rowCount;
+  }
+  return categories.length;
+}
+
 export function ServicesTab({ station }: { station: StationDetail }) {
   const { t } = useTranslation();
   const stationState = useStation(station.id);
-  const cards = listCategories(station.amenities).map((category) => (
+  const categories = listCategories(station.amenities);
+  const cards = categories.map((category) => (
     <CategoryCard key={category} station={station} category={category} />
   ));
-  const splitIndex = Math.ceil(cards.length / 2);
+  const splitIndex = getSplitIndex(station.amenities, categories);
 
   return (
     <ScrollBody onRefresh={stationState.refetch}>

@@ -33,9 +33,9 @@ function StationSummary({ station, onOpen, accessory }: StationSummaryProps) {
         <IcaoTile icao={station.icao} />
         <Column grow gap="xs">
           <Text variant="rowTitle">{station.name}</Text>
-          <Row>
+          <Row wrap style={styles.hours}>
             <OpeningChip status={openingStatus} />
-            <Text variant="detail" color="secondary" numberOfLines={2}>
+            <Text variant="detail" color="secondary">
               {station.hours}
             </Text>
           </Row>
@@ -107,6 +107,7 @@ const useStyles = createStyleHook((palette) => ({
     boxShadow: `0 4px 16px ${palette.shadow}`,
   },
   content: { gap: SPACE.md, padding: SPACE.md },
+  hours: { rowGap: SPACE.xs },
   button: { minHeight: 48, paddingHorizontal: SPACE.sm },
   closeButton: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginHorizontal: -SPACE.sm },
 }));

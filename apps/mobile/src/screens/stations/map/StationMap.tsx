@@ -18,7 +18,7 @@ import { useStationSearch } from '../../../hooks/useStationSearch';
 import { createStyleHook, usePreferredColorScheme } from '../../../hooks/useTheme';
 import { getMapFocus } from '../../../services/stationListing';
 import { RADIUS, SPACE } from '../../../theme/metrics';
-import { getClusterRegion, WORLD_REGION, type MapRegion } from '../../../utils/mapRegion';
+import { getClusterRegion, getSelectionRegion, WORLD_REGION, type MapRegion } from '../../../utils/mapRegion';
 import { getClusterAppearance, getStationAppearance } from './markerAppearance';
 import { SelectionCard } from './SelectionCard';
 
@@ -55,6 +55,7 @@ export const StationMap = memo(function StationMap({
   if (focus && focus.key !== appliedFocusKey) {
     setAppliedFocusKey(focus.key);
     setRegion(focus.region);
+    setSelectedIds([]);
   }
 
   const handleMarkersPress = useCallback((stations: StationDetail[], visibleRegion: MapRegion) => {
@@ -62,7 +63,8 @@ export const StationMap = memo(function StationMap({
     // Stations at one airport can share coordinates, so no zoom level is certain to separate them.
     const isOneAirport = new Set(stations.map(({ icao }) => icao)).size === 1;
     setSelectedIds(isOneAirport ? stations.map(({ id }) => id) : []);
-    if (!isOneAirport) setRegion(getClusterRegion(stations, visibleRegion));
+    const getNextRegion = isOneAirport ? getSelectionRegion : getClusterRegion;
+    setRegion(getNextRegion(stations, visibleRegion));
   }, []);
 
   if (!MapView) {
