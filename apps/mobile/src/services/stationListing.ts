@@ -4,6 +4,8 @@ import type { StationDetail } from '@planeside/domain/station';
 import { createCodeMatcher, normalizeSearchText, type StationFilter } from '@planeside/domain/stationSearch';
 import { fitRegion, WORLD_REGION, type MapRegion } from '../utils/mapRegion';
 
+const MIN_MATCHES_SPAN_DEG = 6;
+
 export function sortByDistance(stations: readonly StationDetail[], origin: Coordinates): StationDetail[] {
   return stations
     .map((station) => ({ station, distanceM: getDistanceM(origin, station) }))
@@ -61,7 +63,7 @@ export function getMapFocus(
   if (matches.length === 0) return null;
   const query = normalizeSearchText(filter.query ?? '');
   if (query || filter.country)
-    return { key: `filter:${filter.country}:${query}`, region: fitRegion(matches) };
+    return { key: `filter:${filter.country}:${query}`, region: fitRegion(matches, MIN_MATCHES_SPAN_DEG) };
   if (userPosition) return { key: 'user', region: fitRegion([userPosition]) };
   const favorite = matches.find(({ id }) => favoriteIds.has(id));
   return favorite

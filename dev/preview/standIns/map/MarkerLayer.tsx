@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import Supercluster from 'supercluster';
 import { getScreenPosition, getVisibleRegion, type Viewport } from './projection';
 
-const TILE_SIZE = 512;
+const TILE_SIZE = 256;
 const OFFSCREEN_MARGIN = 24;
 
 export function MarkerLayer<Item extends MapMarker>(props: MapViewProps<Item> & { viewport: Viewport }) {

@@ -15,13 +15,16 @@ const MAP_COLORS = {
 /** The world's width in pixels from which the fine outlines are drawn. */
 const FINE_MIN_SCALE = 2000;
 const PATH_DECIMAL_DIGITS = 6;
+/** Not drawn, because the projection cuts it off in a straight line. */
+const ANTARCTICA_ID = '010';
 
 /** One path for each polygon, so that those outside the viewport can be skipped. */
 function buildOutlines(atlas: unknown) {
   const topology = atlas as Topology<{ countries: GeometryCollection }>;
   const pathGenerator = geoPath(unitProjection).digits(PATH_DECIMAL_DIGITS);
   return feature(topology, topology.objects.countries)
-    .features.map(({ geometry }) => geometry as Polygon | MultiPolygon)
+    .features.filter(({ id }) => id !== ANTARCTICA_ID)
+    .map(({ geometry }) => geometry as Polygon | MultiPolygon)
     .flatMap((geometry) => (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates))
     .map((coordinates) => {
       const polygon: Polygon = { type: 'Polygon', coordinates };

@@ -20,5 +20,5 @@ export function ChipBar({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', width: '100%', maxWidth: PAGE_MAX_WIDTH },
-  content: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  content: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: 6 },
 });

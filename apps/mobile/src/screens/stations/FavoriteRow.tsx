@@ -1,8 +1,7 @@
 /** A favorite station, removed by a swipe to the left or by its star button. */
 import type { StationDetail } from '@planeside/domain/station';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StationRow } from '../../components/StationRow';
 import { IconButton } from '../../components/ui/Button';
@@ -35,39 +34,37 @@ function RemovalBackdrop() {
 
 export function FavoriteRow({ station, now, onOpen, onRemove }: FavoriteRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  // Releasing a pointer after a swipe would otherwise also press the control under it.
-  const [isSwiping, setSwiping] = useState(false);
+  // Releasing a mouse after a swipe also presses the row.
+  const isSwiping = useRef(false);
   return (
     <Swipeable
       rightThreshold={REMOVAL_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <RemovalBackdrop />}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={onRemove}
     >
-      <View style={isSwiping && styles.swiping}>
-        <StationRow
-          station={station}
-          now={now}
-          onOpen={onOpen}
-          accessory={
-            <IconButton
-              variant="plain"
-              icon="star"
-              color="star"
-              label={t('stations.removeFavorite', { name: station.name })}
-              onPress={onRemove}
-            />
-          }
-        />
-      </View>
+      <StationRow
+        station={station}
+        now={now}
+        onOpen={() => {
+          if (!isSwiping.current) onOpen();
+        }}
+        accessory={
+          <IconButton
+            variant="plain"
+            icon="star"
+            color="star"
+            label={t('stations.removeFavorite', { name: station.name })}
+            onPress={onRemove}
+          />
+        }
+      />
     </Swipeable>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
   backdrop: { paddingHorizontal: SPACE.lg, borderRadius: RADIUS.card, backgroundColor: palette.dangerTint },
-  swiping: { pointerEvents: 'none' },
 }));

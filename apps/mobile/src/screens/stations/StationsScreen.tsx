@@ -1,7 +1,7 @@
 /** Stations: the network as a list and a map, with one search and one country filter for both. */
 import type { StationDetail } from '@planeside/domain/station';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Screen } from '../../components/Screen';
@@ -9,6 +9,7 @@ import { TabHeader } from '../../components/ui/Header';
 import { Notice } from '../../components/ui/Notice';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { useAction } from '../../hooks/useAction';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createStyleHook } from '../../hooks/useTheme';
 import { useUserLocation } from '../../hooks/useUserLocation';
@@ -20,6 +21,9 @@ import { StationMap } from './map/StationMap';
 import { OrderChips, ViewToggle, type StationOrder, type StationsView } from './StationControls';
 import { StationList } from './StationList';
 
+/** The map reclusters and moves for each query, so it waits for a pause in typing. */
+const MAP_QUERY_DELAY_MS = 300;
+
 export function StationsScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,8 +34,7 @@ export function StationsScreen() {
   const [country, setCountry] = useState<CountryOption | null>(null);
   const [view, setView] = useState<StationsView>('list');
   const [chosenOrder, setOrder] = useState<StationOrder>('name');
-  // The map reclusters on each change, which must not delay the list's response to a keystroke.
-  const mapQuery = useDeferredValue(query);
+  const mapQuery = useDebouncedValue(query, MAP_QUERY_DELAY_MS);
 
   const isListShown = isWide || view === 'list';
   const isMapShown = isWide || view === 'map';

@@ -1,0 +1,11 @@
+/** A value that follows `value` once it has stopped changing for `delayMs`. */
+import { useEffect, useState } from 'react';
+
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
