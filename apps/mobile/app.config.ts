@@ -28,6 +28,15 @@ if (!(allowsPlainHttp ? /^https?:\/\// : /^https:\/\//).test(apiUrl)) {
 
 const androidGoogleMapsApiKey = environment.GOOGLE_MAPS_ANDROID_KEY;
 
+// Paths of the Firebase files. Without them, react-native.config.js leaves Firebase's native code out.
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = environment;
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST);
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+const faceIDPermission = 'Planeside uses Face ID to sign you in without your password.';
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'planeside',
@@ -40,11 +49,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: variant.applicationId,
     supportsTablet: true,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp } },
   },
   android: {
     package: variant.applicationId,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
     allowBackup: false,
     blockedPermissions: [
@@ -54,9 +65,20 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey), hasFirebase },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp } }],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: allowsPlainHttp },
+        ios: hasFirebase
+          ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+          : {},
+      },
+    ],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: NAVY }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     [

@@ -4,6 +4,7 @@ import { createHttpApi } from '@planeside/mobile/src/services/httpApi';
 import { createSocketChannel } from '@planeside/mobile/src/services/socketChannel';
 import { setStringAsync } from 'expo-clipboard';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { biometrics } from './standIns/biometrics';
 import { Calendar } from './standIns/Calendar';
 import { fileStorage } from './standIns/fileStorage';
 import { openUrl, shareText } from './standIns/links';
@@ -37,6 +38,7 @@ export const previewPlatform: Platform = {
   MapView: LazyMap,
   datePicker: { presentation: 'inline', Component: Calendar },
   crashReporter: { recordError: (error, operation) => console.error(operation, error) },
+  biometrics,
 
   openUrl,
   copyText: (text) => setStringAsync(text),

@@ -24,6 +24,9 @@ export async function createAppDriver(page, { apiUrl }) {
   let isOffline = false;
   let isLive = false;
 
+  // Nothing is enrolled unless a test says so, which keeps the fingerprint offer out of other tests.
+  await page.addInitScript("localStorage['device.biometrics'] ??= 'none'");
+
   // Only the API is cut off, so that the page, like an installed app, still starts while offline.
   await page.route(`${apiUrl}/**`, (route) =>
     isOffline ? route.abort('internetdisconnected') : route.fallback(),

@@ -9,6 +9,7 @@ import { openSqlJsDatabase } from '../../../../test/support/sqlJsDatabase';
 import { App } from '../../App';
 import { createDeviceModules } from '../../src/platform/device/deviceModules';
 import { useConnectionStore } from '../../src/stores/connection';
+import { useRevocationStore } from '../../src/stores/revocations';
 import { useSessionStore } from '../../src/stores/session';
 import { useToastMessageStore } from '../../src/stores/toasts';
 
@@ -35,7 +36,7 @@ function createNotificationSpy() {
 /** Drops what a killed process would lose. */
 function clearProcessMemory() {
   useSessionStore.getState().account?.close();
-  for (const store of [useSessionStore, useConnectionStore, useToastMessageStore])
+  for (const store of [useSessionStore, useRevocationStore, useConnectionStore, useToastMessageStore])
     store.setState(store.getInitialState());
 }
 afterEach(clearProcessMemory);

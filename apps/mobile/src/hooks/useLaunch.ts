@@ -3,19 +3,22 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { reportFailure } from '../services/errorReporting';
+import { reportFailure, runInBackground } from '../services/errorReporting';
+import { unlockSession } from '../stores/biometricUnlock';
 import { setOnline } from '../stores/connection';
 import { loadPreferences } from '../stores/preferences';
 import { restoreSession } from '../stores/session';
 import { FONT_ASSETS } from '../theme/typography';
 import { usePlatform } from './usePlatform';
 import { useReducedMotionTracking } from './useReducedMotionSetting';
+import { useTokenRevocation } from './useTokenRevocation';
 
 /** Returns whether the app is ready. After a failure it opens anyway, with system fonts or at Sign in. */
 export function useLaunch(): boolean {
   const platform = usePlatform();
   const [isReady, setReady] = useState(false);
   useReducedMotionTracking();
+  useTokenRevocation();
 
   useEffect(() => platform.onConnectivityChange(setOnline), [platform]);
 
@@ -31,8 +34,10 @@ export function useLaunch(): boolean {
   }, [platform]);
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    if (!isReady) return;
+    hideSplashScreen();
+    runInBackground(platform, 'unlock session', unlockSession(platform));
+  }, [isReady, platform]);
 
   return isReady;
 }

@@ -49,5 +49,9 @@ export function useProfile() {
     }
   }
 
-  return { ...profile, saveProfile, saveEdit };
+  async function verifyEmail(code: string): Promise<void> {
+    await storeProfile(await api.verifyEmail(code));
+  }
+
+  return { ...profile, saveProfile, saveEdit, verifyEmail };
 }

@@ -10,6 +10,7 @@ import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
 import { useWeatherPrefetch } from '../hooks/useWeather';
 import { useUnsentReminders } from '../hooks/useUnsentReminders';
+import { BiometricOffer } from '../screens/account/BiometricOffer';
 import type { Account } from '../services/account';
 
 const DEFERRED_WORK_DELAY_MS = 300;
@@ -35,6 +36,7 @@ export function AccountScope({ account, children }: { account: Account; children
       <QueryClientProvider client={account.cache.queryClient}>
         {children}
         <ContactSheet />
+        <BiometricOffer />
         <BackgroundWork />
       </QueryClientProvider>
     </AccountContext>

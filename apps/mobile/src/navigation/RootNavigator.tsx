@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo } from 'react';
 import { useReducedMotionSetting } from '../hooks/useReducedMotionSetting';
 import { ColorSchemeContext } from '../hooks/useTheme';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
 import { DiagramScreen } from '../screens/diagram/DiagramScreen';
@@ -85,13 +86,15 @@ function RootStack() {
         <Stack.Group>
           <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
           <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+          <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>
   );
 }
 
-export function RootNavigator() {
+/** After a crash, `ignoresLaunchLink` keeps the app from reopening the screen that may have caused it. */
+export function RootNavigator({ ignoresLaunchLink }: { ignoresLaunchLink: boolean }) {
   const scheme = use(ColorSchemeContext);
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -99,7 +102,12 @@ export function RootNavigator() {
   }, [scheme]);
 
   return (
-    <NavigationContainer theme={theme} linking={LINKING_OPTIONS} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING_OPTIONS}
+      initialState={ignoresLaunchLink ? { routes: [{ name: 'Home' }] } : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <RootStack />
     </NavigationContainer>
   );

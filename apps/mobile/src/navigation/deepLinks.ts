@@ -14,6 +14,7 @@ import type { RootParams } from './routes';
 const SIGNED_OUT_PATHS = {
   SignIn: 'sign-in',
   SignUp: 'sign-up',
+  ResetPassword: 'reset-password',
 };
 
 const STATION_CONFIG = {

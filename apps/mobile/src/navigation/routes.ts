@@ -23,6 +23,7 @@ export type StationTabParams = {
 export type RootParams = {
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { email: string } | undefined;
 
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   ContactDetails: undefined;

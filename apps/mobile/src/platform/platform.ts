@@ -2,6 +2,7 @@
 import type { PlanesideApi } from '@planeside/domain/api';
 import type { NotificationChannel } from '@planeside/domain/notification';
 import type { ComponentType } from 'react';
+import type { Biometrics } from './biometrics';
 import type { FileStorage } from './fileStorage';
 import type { LocationProvider } from './location';
 import type { MapViewComponent } from './mapView';
@@ -94,6 +95,7 @@ export interface Platform {
   /** `null` in a build that cannot show a map. */
   MapView: MapViewComponent | null;
   crashReporter: CrashReporter;
+  biometrics: Biometrics;
 
   /** Rejects, or resolves to `false`, when no app took the link. */
   openUrl(url: string): Promise<boolean>;

@@ -8,6 +8,10 @@ const PREFERENCES_KEY = 'preferences';
 export interface Preferences {
   theme: ColorScheme | 'system';
   rememberMe: boolean;
+  /** The user of the last session that was not ended. A stored token of any other user is not used. */
+  sessionUserId: string | null;
+  /** Whether biometric sign-in is on, by user id. A user who was never offered it has no entry. */
+  biometricChoices: Record<string, boolean | undefined>;
   notificationsEnabled: boolean;
   hasAskedForNotifications: boolean;
   hasDeniedLocation: boolean;
@@ -16,6 +20,8 @@ export interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   theme: 'system',
   rememberMe: true,
+  sessionUserId: null,
+  biometricChoices: {},
   notificationsEnabled: true,
   hasAskedForNotifications: false,
   hasDeniedLocation: false,
@@ -36,4 +42,14 @@ export async function savePreferences(
 ): Promise<void> {
   usePreferenceStore.setState(changes);
   await preferenceStorage.setItem(PREFERENCES_KEY, JSON.stringify(usePreferenceStore.getState()));
+}
+
+/** `undefined` removes the user's entry. */
+export function saveBiometricChoice(
+  platform: Platform,
+  userId: string,
+  isEnabled: boolean | undefined,
+): Promise<void> {
+  const { biometricChoices } = usePreferenceStore.getState();
+  return savePreferences(platform, { biometricChoices: { ...biometricChoices, [userId]: isEnabled } });
 }

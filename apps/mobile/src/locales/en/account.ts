@@ -1,4 +1,4 @@
-/** Wording of Sign in and Sign up. */
+/** Wording of Sign in, Sign up, password reset, biometrics and the crash screen. */
 export const account = {
   tagline: 'Ground handling, arranged before you land.',
   signIn: 'Sign in',
@@ -13,5 +13,56 @@ export const account = {
   rememberMe: 'Remember me',
   newUser: 'New to Planeside?',
   existingUser: 'Already have an account?',
-  sessionExpired: 'You were signed out. Sign in again; your drafts and unsent requests are kept.',
+  forgotPassword: 'Forgot password?',
+  notRemembered: 'This device could not remember you. You will need your password next time.',
+  notices: {
+    expired: 'You were signed out. Sign in again; your drafts and unsent requests are kept.',
+    deleted: 'Your account has been deleted.',
+    unreadable:
+      'Your saved sign-in could not be opened. Enter your password; your drafts and unsent requests are kept.',
+    failed: 'Not recognized after three tries. Sign in with your password.',
+    lockedOut: 'Your device has locked its sensor after too many tries. Sign in with your password.',
+    unavailable: 'Your device cannot check that it is you right now. Sign in with your password.',
+  },
+  code: {
+    label: '6-digit code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. Earlier codes no longer work.',
+  },
+  reset: {
+    title: 'Reset password',
+    intro: 'We will e-mail you a code. Setting a new password signs you out on your other devices.',
+    sendCode: 'Send code',
+    codeSent: 'If this address has an account, a code is on its way. It works for {{count}} minutes.',
+    newPassword: 'New password',
+    submit: 'Set password and sign in',
+    back: 'Back to sign in',
+  },
+  biometrics: {
+    methods: {
+      fingerprint: { name: 'fingerprint', title: 'Fingerprint sign-in' },
+      touchId: { name: 'Touch ID', title: 'Touch ID sign-in' },
+      faceId: { name: 'Face ID', title: 'Face ID sign-in' },
+      face: { name: 'face unlock', title: 'Face unlock' },
+    },
+    unlock: 'Use {{name}}',
+    unlockPrompt: 'Unlock Planeside',
+    usePassword: 'Use password',
+    offerTitle: 'Sign in with {{name}}?',
+    offerText:
+      'Open Planeside without typing your password, and keep your trips private. You can change this in Profile.',
+    accept: 'Turn on {{name}}',
+    decline: 'Not now',
+    enablePrompt: 'Confirm that it is you',
+    enabled: 'Turned on. Planeside will ask each time it starts.',
+    notEnabled: 'Not turned on. Your device could not confirm that it is you.',
+    detail: 'Asks each time Planeside starts. Needs Remember me, which is on.',
+    needsRememberMe: '{{title}} needs Remember me.',
+    enablesRememberMe: 'Needs Remember me, which will be turned on too.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    text: 'Planeside could not show this screen. Your drafts and unsent requests are kept.',
+    restart: 'Back to start',
+  },
 };

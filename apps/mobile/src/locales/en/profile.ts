@@ -79,6 +79,26 @@ export const profile = {
       { subject: 'Icons', source: 'Material Icons by Google, Apache License 2.0' },
     ],
   },
+  confirmEmail: {
+    title: 'Confirm your e-mail',
+    detail: "Get stations' answers by e-mail too.",
+    text: 'Enter the code that we sent to {{email}}. A code works for {{count}} minutes.',
+    submit: 'Confirm',
+    done: 'E-mail address confirmed',
+  },
+  deleteAccount: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    text: 'Your profile, aircraft, loyalty programs, favorites, drafts and inbox are removed for good. Stations keep your trips, without your details.',
+    expected_one: 'A station still expects this trip. Deleting your account does not cancel it.',
+    expected_other:
+      'Stations still expect these {{count}} trips. Deleting your account does not cancel them.',
+    unsent_one: 'This request or change has not reached the station, and will be discarded.',
+    unsent_other:
+      'These {{count}} requests or changes have not reached their stations, and will be discarded.',
+    confirm: 'Delete my account',
+    keep: 'Keep my account',
+  },
   signOut: {
     action: 'Sign out',
     anyway: 'Sign out anyway',

@@ -7,7 +7,9 @@ import { openURL } from 'expo-linking';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Share } from 'react-native';
 import type { Platform } from '../platform';
+import { biometrics } from './biometrics';
 import { subscribeToConnectivity } from './connectivity';
+import { startCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
 import { fileStorage } from './fileStorage';
 import { locationProvider } from './location';
@@ -28,7 +30,8 @@ export function createDeviceModules(apiUrl: string): Omit<Platform, 'createApi' 
     location: locationProvider,
     MapView: getSystemMapView(),
     datePicker,
-    crashReporter: { recordError: (error, operation) => console.error(operation, error) },
+    crashReporter: startCrashReporter(),
+    biometrics,
 
     openUrl: (url) => openURL(url),
     copyText: (text) => setStringAsync(text),

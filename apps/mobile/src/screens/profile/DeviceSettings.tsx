@@ -6,6 +6,7 @@ import { Chip } from '../../components/ui/Chip';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useAction } from '../../hooks/useAction';
+import { useBiometricMethod, useBiometricSetting } from '../../hooks/useBiometrics';
 import { usePlatform } from '../../hooks/usePlatform';
 import { usePreferenceSaver } from '../../hooks/usePreferenceSaver';
 import { usePreferenceStore } from '../../stores/preferences';
@@ -18,6 +19,8 @@ export function DeviceSettings() {
   const runAction = useAction();
   const savePreference = usePreferenceSaver();
   const preferences = usePreferenceStore();
+  const biometricMethod = useBiometricMethod();
+  const biometricSetting = useBiometricSetting();
 
   function setNotificationsEnabled(notificationsEnabled: boolean): void {
     savePreference({ notificationsEnabled });
@@ -27,6 +30,19 @@ export function DeviceSettings() {
 
   return (
     <Card title={t('profile.settings.title')}>
+      {biometricMethod && (
+        <>
+          <SwitchField
+            label={biometricMethod.title}
+            detail={t(
+              preferences.rememberMe ? 'account.biometrics.detail' : 'account.biometrics.enablesRememberMe',
+            )}
+            value={biometricSetting.choice === true && preferences.rememberMe}
+            onChange={biometricSetting.setEnabled}
+          />
+          <Divider />
+        </>
+      )}
       <SwitchField
         label={t('profile.settings.notifications')}
         detail={t('profile.settings.notificationsDetail')}

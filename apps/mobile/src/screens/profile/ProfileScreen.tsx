@@ -7,7 +7,9 @@ import { TabHeader } from '../../components/ui/Header';
 import { CardColumns, ScrollBody } from '../../components/ui/ScrollBody';
 import { useProfile } from '../../hooks/useProfile';
 import { AboutRow } from './AboutRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { DeviceSettings } from './DeviceSettings';
+import { EmailConfirmation } from './EmailConfirmation';
 import { IdentityCard } from './IdentityCard';
 import { OfflineDiagramsRow } from './OfflineDiagramsRow';
 import { AircraftList, LoyaltyProgramList } from './ProfileLists';
@@ -20,6 +22,7 @@ export function ProfileScreen() {
   const profileCards = profile.data ? (
     <>
       <IdentityCard profile={profile.data} />
+      {!profile.data.emailVerified && <EmailConfirmation email={profile.data.email} />}
       <AircraftList aircraft={profile.data.aircraft} />
       <LoyaltyProgramList programs={profile.data.loyaltyPrograms} />
       <AsOfNotice state={profile} />
@@ -38,6 +41,8 @@ export function ProfileScreen() {
         <AboutRow />
         <Divider />
         <SignOutRow />
+        <Divider />
+        <DeleteAccountRow />
       </Card>
     </>
   );

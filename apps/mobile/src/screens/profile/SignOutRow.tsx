@@ -15,7 +15,7 @@ export function SignOutRow() {
   const platform = usePlatform();
   const account = useAccount();
   const runAction = useAction();
-  const unsentTrips = useUnsentTrips();
+  const unsentTrips = useUnsentTrips().map((view) => view.trip);
   const [isConfirming, setConfirming] = useState(false);
 
   function confirmSignOut(): void {
@@ -36,7 +36,7 @@ export function SignOutRow() {
           onCancel={() => setConfirming(false)}
         >
           <AffectedTrips
-            views={unsentTrips}
+            trips={unsentTrips}
             warning={t('profile.signOut.unsent', { count: unsentTrips.length })}
           />
         </ConfirmDialog>
