@@ -15,6 +15,10 @@ function isCursor(text: string): boolean {
   return /^\d{1,14}_/.test(text) && uuidSchema.safeParse(text.replace(/^\d+_/, '')).success;
 }
 
+export function formatCursor({ time, id }: Cursor): string {
+  return `${time.getTime()}_${id}`;
+}
+
 function parseCursor(text: string): Cursor {
   return { time: new Date(parseInt(text, 10)), id: text.slice(-36) };
 }
@@ -30,6 +34,5 @@ export function toPage<Row>(rows: Row[], getCursor: (row: Row) => Cursor): Page<
   const items = rows.slice(0, PAGE_SIZE);
   const lastItem = items.at(-1);
   if (rows.length <= PAGE_SIZE || !lastItem) return { items };
-  const { time, id } = getCursor(lastItem);
-  return { items, nextCursor: `${time.getTime()}_${id}` };
+  return { items, nextCursor: formatCursor(getCursor(lastItem)) };
 }

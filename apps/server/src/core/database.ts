@@ -6,6 +6,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from './logger';
+import { memoizeByOwner } from './memoize';
 import { OperatorError } from './operatorError';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -76,6 +77,8 @@ export async function openDatabase(
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+const getTransaction = memoizeByOwner((client: pg.PoolClient) => drizzle(client, DRIZZLE_OPTIONS));
+
 /** Like Drizzle's `transaction`, but exposes the connection so that the job queue can write through it. */
 export async function runTransaction<Result>(
   database: Database,
@@ -85,7 +88,7 @@ export async function runTransaction<Result>(
   let isReusable = false;
   try {
     await client.query('begin');
-    const result = await work(drizzle(client, DRIZZLE_OPTIONS));
+    const result = await work(getTransaction(client));
     await client.query('commit');
     isReusable = true;
     return result;

@@ -1,6 +1,6 @@
 /** Structured JSON logs that hold no personal data. */
 import type { FastifyRequest } from 'fastify';
-import { pino, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
@@ -27,6 +27,13 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url };
 }
 
-export function createLogger(level: string, destination?: { write(line: string): void }): Logger {
+// Lines are dropped beyond this backlog, so a stalled log reader cannot exhaust the memory.
+const MAX_BACKLOG_BYTES = 16 * 1024 * 1024;
+
+/** By default, writes to standard output without blocking. pino flushes the backlog on exit. */
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination({ sync: false, maxLength: MAX_BACKLOG_BYTES }),
+): Logger {
   return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
 }

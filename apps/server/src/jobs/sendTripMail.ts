@@ -4,9 +4,10 @@
  */
 import { TIMELINE_KINDS } from '@planeside/domain/trip';
 import { UPCOMING_GRACE_MS } from '@planeside/domain/tripRules';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { acquireLock, runTransaction, type Transaction } from '../core/database';
 import type { TripMailJob } from '../core/jobQueue';
+import { memoizeByOwner } from '../core/memoize';
 import { users } from '../models/accounts';
 import { tripChanges, trips } from '../models/trips';
 import type { ServerContext } from '../services/context';
@@ -18,9 +19,8 @@ const REFUSAL_RETRY_SECONDS = { temporary: 30, permanent: 600 };
 
 type PendingChange = Awaited<ReturnType<typeof listPendingChanges>>[number];
 
-function listPendingChanges(transaction: Transaction, { tripId, recipient }: TripMailJob) {
-  const kinds = TIMELINE_KINDS.filter((kind) => getMailRecipient(kind) === recipient);
-  return transaction
+const getPendingChangesQuery = memoizeByOwner((transaction: Transaction) =>
+  transaction
     .select({
       sequence: tripChanges.sequence,
       snapshot: tripChanges.snapshot,
@@ -32,12 +32,18 @@ function listPendingChanges(transaction: Transaction, { tripId, recipient }: Tri
     .leftJoin(users, eq(users.id, trips.userId))
     .where(
       and(
-        eq(tripChanges.tripId, tripId),
+        eq(tripChanges.tripId, sql.placeholder('tripId')),
         eq(tripChanges.isMailPending, true),
-        inArray(tripChanges.kind, kinds),
+        sql`${tripChanges.kind} = any(${sql.placeholder('kinds')})`,
       ),
     )
-    .orderBy(tripChanges.sequence);
+    .orderBy(tripChanges.sequence)
+    .prepare('select_pending_trip_changes'),
+);
+
+function listPendingChanges(transaction: Transaction, { tripId, recipient }: TripMailJob) {
+  const kinds = TIMELINE_KINDS.filter((kind) => getMailRecipient(kind) === recipient);
+  return getPendingChangesQuery(transaction).execute({ tripId, kinds });
 }
 
 async function sendChange(

@@ -2,25 +2,10 @@
 import { ApiError } from '@planeside/domain/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { isDatabaseUnavailable } from '../core/databaseErrors';
 import { createDeletedAccountError } from '../services/profiles';
 
 export const BODY_LIMIT_BYTES = 64 * 1024;
-
-// SQLSTATE classes: connection exception, transaction state (read-only after a failover), authorization,
-// rollback (deadlock), insufficient resources, object state (closed to connections), operator intervention.
-const TRANSIENT_SQL_STATE = /^(08|25|28|40|53|55|57)/;
-// node-postgres reports a lost connection or a timeout as a plain Error without a code.
-const CONNECTION_FAILURE_MESSAGE =
-  /^(Connection terminated|Client .*not queryable|timeout exceeded when trying to connect|Query read timeout)/;
-
-function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE.test(error.code ?? '');
-  if (error instanceof AggregateError) return error.errors.some(isDatabaseUnavailable);
-  if (!(error instanceof Error)) return false;
-  return (
-    'syscall' in error || CONNECTION_FAILURE_MESSAGE.test(error.message) || isDatabaseUnavailable(error.cause)
-  );
-}
 
 /** Whether a write broke a foreign key to `users`, as one that races its account's deletion does. */
 function isUserMissing(error: unknown): boolean {

@@ -1,6 +1,6 @@
 /** Bearer authentication for a group of routes. */
 import { ApiError } from '@planeside/domain/errors';
-import { findKey, type BackOfficeKey } from '../services/backOfficeKeys';
+import { createKeyFinder, type BackOfficeKey } from '../services/backOfficeKeys';
 import type { ServerContext } from '../services/context';
 import { createSessionFinder, type Session } from '../services/sessions';
 import type { Router } from './router';
@@ -40,7 +40,5 @@ export function requireSession(router: Router, context: ServerContext): void {
 }
 
 export function requireBackOfficeKey(router: Router, { database }: ServerContext): void {
-  requireBearer(router, 'backOfficeKey', 'A valid back-office key is required.', (key) =>
-    findKey(database, key),
-  );
+  requireBearer(router, 'backOfficeKey', 'A valid back-office key is required.', createKeyFinder(database));
 }

@@ -1,7 +1,6 @@
 /** Assembles the HTTP server: parsing, headers, errors, and each group of routes behind its guard. */
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@planeside/domain/api';
 import { ApiError, collectFieldErrors, createValidationError } from '@planeside/domain/errors';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
@@ -20,6 +19,7 @@ import { registerInboxRoutes } from './inbox';
 import { registerLiveUpdates } from './liveUpdates';
 import { limitWrites } from './rateLimits';
 import type { Router } from './router';
+import { computeSecurityHeaders } from './securityHeaders';
 import { registerFavoriteRoutes, registerStationRoutes } from './stations';
 import { registerTripRoutes } from './trips';
 import { registerWeatherRoute } from './weather';
@@ -66,8 +66,9 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
   router.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is nothing at this address.');
   });
+  const securityHeaders = await computeSecurityHeaders();
   router.addHook('onRequest', (request, reply, done) => {
-    reply.headers({
+    reply.headers(securityHeaders).headers({
       'x-request-id': request.id,
       'cache-control': 'no-store',
       [SERVER_TIME_HEADER]: context.getNow().getTime(),
@@ -82,8 +83,6 @@ export async function buildHttpServer(context: ServerContext): Promise<Router> {
     done();
   });
 
-  // TLS ends at the operator's proxy, so the docs page must not upgrade its own requests.
-  await router.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   // Any origin is safe here: authentication is by bearer token, never by cookie.
   await router.register(cors, {
     origin: '*',

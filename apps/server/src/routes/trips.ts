@@ -5,7 +5,7 @@ import { tripSchema } from '@planeside/domain/trip';
 import { z } from 'zod';
 import { cursorSchema } from '../core/cursor';
 import type { ServerContext } from '../services/context';
-import { submitTrip } from '../services/trips/submission';
+import { createTripSubmitter } from '../services/trips/submission';
 import { createTripLister } from '../services/trips/tripList';
 import { amendTrip, cancelTrip, getOwnTrip } from '../services/trips/userTrips';
 import { sendJson, tripParamsSchema, type Router } from './router';
@@ -20,6 +20,7 @@ const listQuerySchema = z.object({
 
 export function registerTripRoutes(router: Router, context: ServerContext): void {
   const listTrips = createTripLister(context);
+  const submitTrip = createTripSubmitter(context);
 
   router.post(
     '/prearrivals',
@@ -34,7 +35,7 @@ export function registerTripRoutes(router: Router, context: ServerContext): void
       },
     },
     async (request, reply) => {
-      const { trip, isNew } = await submitTrip(context, request.session.userId, request.body);
+      const { trip, isNew } = await submitTrip(request.session.userId, request.body);
       return reply.code(isNew ? 201 : 200).send(trip);
     },
   );

@@ -1,6 +1,6 @@
 /** Creating, finding and revoking back-office keys. */
 import { createRequiredLineSchema } from '@planeside/domain/text';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../core/database';
 import { OperatorError } from '../core/operatorError';
 import { generateSecret, hashSecret } from '../core/secrets';
@@ -47,10 +47,15 @@ export async function revokeKey(database: Database, name: string): Promise<boole
   return rowCount !== 0;
 }
 
-export async function findKey(database: Database, key: string): Promise<BackOfficeKey | null> {
-  const [row] = await database
+export function createKeyFinder(database: Database): (key: string) => Promise<BackOfficeKey | null> {
+  const selectKey = database
     .select(KEY_COLUMNS)
     .from(backOfficeKeys)
-    .where(eq(backOfficeKeys.keyHash, hashSecret(key)));
-  return row ?? null;
+    .where(eq(backOfficeKeys.keyHash, sql.placeholder('keyHash')))
+    .prepare('select_back_office_key');
+
+  return async (key) => {
+    const [row] = await selectKey.execute({ keyHash: hashSecret(key) });
+    return row ?? null;
+  };
 }

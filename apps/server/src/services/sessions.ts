@@ -1,6 +1,7 @@
 /** Sessions: random bearer tokens that last 90 days from their last use. */
 import { DAY_MS, HOUR_MS } from '@planeside/domain/time';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { createBatchedLookup } from '../core/batching';
 import type { Queryable } from '../core/database';
 import { generateSecret, hashSecret } from '../core/secrets';
 import { sessions } from '../models/accounts';
@@ -32,16 +33,20 @@ export async function endSessions(queryable: Queryable, condition: SQL): Promise
 }
 
 export function createSessionFinder({ database, getNow }: ServerContext) {
-  const selectSession = database
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+  const selectSessions = database
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_sessions');
+  const findRow = createBatchedLookup(
+    (tokenHashes) => selectSessions.execute({ tokenHashes }),
+    (row) => row.tokenHash,
+  );
 
   /** Returns the live session for `token` and extends it, or `null`. */
   return async function findSession(token: string): Promise<Session | null> {
     const tokenHash = hashSecret(token);
-    const [row] = await selectSession.execute({ tokenHash });
+    const row = await findRow(tokenHash);
     const now = getNow();
     if (!row || row.expiresAt <= now) return null;
 

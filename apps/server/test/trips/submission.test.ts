@@ -39,6 +39,13 @@ describe('POST /prearrivals', () => {
     );
   });
 
+  it('keeps text outside ASCII in the list and the mail', async () => {
+    const notes = 'Zoë’s 寿司 😀 "quoted" \\u0000 \\é';
+    const { body: trip } = await user.post('/prearrivals', buildSubmission({ notes }));
+    expect((await user.get('/prearrivals')).body.items).toContainEqual({ ...trip, notes });
+    expect((await waitForTripMail(server, trip))[0].text).toContain(notes);
+  });
+
   it('generates an id when the body has none', async () => {
     const { body } = await user.post('/prearrivals', buildSubmission({ id: undefined }));
     expect((await user.get(`/prearrivals/${body.id}`)).status).toBe(200);

@@ -9,7 +9,15 @@ import { trips } from '../../models/trips';
 import type { BackOfficeKey } from '../backOfficeKeys';
 import type { ServerContext } from '../context';
 import { addInboxMessage } from '../inbox';
-import { getTrip, getTripStation, lockTrip, recordChange, saveTrip, type TripAccess } from './storage';
+import {
+  getLatestChange,
+  getTrip,
+  getTripStation,
+  lockTrip,
+  recordChanges,
+  saveTrip,
+  type TripAccess,
+} from './storage';
 
 function toTripAccess({ stationIds }: BackOfficeKey): TripAccess {
   return stationIds ? inArray(trips.stationId, stationIds) : undefined;
@@ -35,9 +43,9 @@ export function answerTrip(
     if (updatedTrip === trip) return trip;
 
     await saveTrip(transaction, updatedTrip);
-    const { change } = await recordChange(transaction, context.jobs, updatedTrip);
+    await recordChanges(transaction, context.jobs, [updatedTrip]);
     const station = await getTripStation(transaction, trip);
-    const text = describeStationAnswer(updatedTrip, station, change);
+    const text = describeStationAnswer(updatedTrip, station, getLatestChange(updatedTrip));
     await addInboxMessage(transaction, updatedTrip, text, { isLive: station.isUS });
     return updatedTrip;
   });

@@ -2,7 +2,7 @@
 import type { TripScope } from '@planeside/domain/api';
 import { UPCOMING_GRACE_MS } from '@planeside/domain/tripRules';
 import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm';
-import { PAGE_SIZE, toPage, type Cursor } from '../../core/cursor';
+import { formatCursor, PAGE_SIZE, type Cursor } from '../../core/cursor';
 import { trips } from '../../models/trips';
 import type { ServerContext } from '../context';
 
@@ -16,12 +16,30 @@ export function createTripLister({ database, getNow }: ServerContext) {
       direction === 'ascending' ? [asc, sql`>`, '-infinity'] : [desc, sql`<`, 'infinity'];
     const cursorKey = sql`(${sql.placeholder('time')}, ${sql.placeholder('id')})`;
     const isAfterCursor = sql`(${trips.etaUtc}, ${trips.id}) ${comparison} ${cursorKey}`;
-    const statement = database
-      .select({ json: sql<string>`${trips.document}::text` })
+    const ordering = sql`${order(trips.etaUtc)}, ${order(trips.id)}`;
+    const page = database
+      .select({
+        id: trips.id,
+        etaUtc: trips.etaUtc,
+        document: trips.document,
+        rowNumber: sql`row_number() over (order by ${ordering})`.as('row_number'),
+      })
       .from(trips)
       .where(and(eq(trips.userId, sql.placeholder('userId')), isAfterCursor, filter))
-      .orderBy(order(trips.etaUtc), order(trips.id))
+      .orderBy(ordering)
       .limit(PAGE_SIZE + 1)
+      .as('page');
+    const statement = database
+      .select({
+        itemsJson: sql<string | null>`string_agg(${page.document}::text, ',' order by ${page.rowNumber})
+          filter (where ${page.rowNumber} <= ${PAGE_SIZE})`,
+        lastEta: sql`max(${page.etaUtc}) filter (where ${page.rowNumber} = ${PAGE_SIZE})`.mapWith(
+          trips.etaUtc,
+        ),
+        lastId: sql<string>`max(${page.id}::text) filter (where ${page.rowNumber} = ${PAGE_SIZE})`,
+        hasMore: sql<boolean>`count(*) > ${PAGE_SIZE}`,
+      })
+      .from(page)
       .prepare(name);
     return { statement, firstCursor: { time: startTime, id: NIL_UUID } };
   }
@@ -32,20 +50,18 @@ export function createTripLister({ database, getNow }: ServerContext) {
     past: prepareQuery('list_past_trips', 'descending', not(isUpcoming)),
   };
 
-  /** Returns a `Page<Trip>` as JSON text. */
+  /** Returns a `Page<Trip>` as UTF-8 JSON. */
   return async function listTrips(
     userId: string,
     scope: TripScope | 'all',
     cursor?: Cursor,
-  ): Promise<string> {
+  ): Promise<Buffer> {
     const { statement, firstCursor } = queryByScope[scope];
     const upcomingSince = new Date(getNow().getTime() - UPCOMING_GRACE_MS);
-    const rows = await statement.execute({ userId, upcomingSince, ...(cursor ?? firstCursor) });
-    const { items, nextCursor } = toPage(rows, (row) => {
-      const { id, etaUtc } = JSON.parse(row.json) as { id: string; etaUtc: string };
-      return { id, time: new Date(etaUtc) };
-    });
-    const cursorMember = nextCursor === undefined ? '' : `,"nextCursor":"${nextCursor}"`;
-    return `{"items":[${items.map((row) => row.json).join(',')}]${cursorMember}}`;
+    const [row] = await statement.execute({ userId, upcomingSince, ...(cursor ?? firstCursor) });
+    const cursorMember = row?.hasMore
+      ? `,"nextCursor":"${formatCursor({ time: row.lastEta, id: row.lastId })}"`
+      : '';
+    return Buffer.from(`{"items":[${row?.itemsJson ?? ''}]${cursorMember}}`);
   };
 }

@@ -8,7 +8,7 @@ import { runTransaction } from '../../core/database';
 import { trips } from '../../models/trips';
 import type { ServerContext } from '../context';
 import { getUserProfile } from '../profiles';
-import { getTrip, lockTrip, recordChange, saveTrip } from './storage';
+import { getTrip, lockTrip, recordChanges, saveTrip } from './storage';
 
 export function getOwnTrip({ database }: ServerContext, userId: string, tripId: string): Promise<Trip> {
   return getTrip(database, tripId, eq(trips.userId, userId));
@@ -25,7 +25,7 @@ function runCommand(
     const updatedTrip = applyCommand(trip, command, context.getNow());
     if (updatedTrip === trip) return trip;
     await saveTrip(transaction, updatedTrip);
-    await recordChange(transaction, context.jobs, updatedTrip);
+    await recordChanges(transaction, context.jobs, [updatedTrip]);
     return updatedTrip;
   });
 }
