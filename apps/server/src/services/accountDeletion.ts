@@ -50,7 +50,10 @@ async function anonymizeTrips(
   const changeRows = await transaction
     .select({ sequence: tripChanges.sequence, snapshot: tripChanges.snapshot })
     .from(tripChanges)
-    .where(inArray(tripChanges.tripId, tripIds));
+    .where(inArray(tripChanges.tripId, tripIds))
+    // The mail job locks these rows in the same order.
+    .orderBy(tripChanges.sequence)
+    .for('no key update');
   const snapshots = changeRows.map(({ sequence, snapshot }) => ({
     sequence,
     snapshot: anonymizeSnapshot(snapshot, serviceNames),

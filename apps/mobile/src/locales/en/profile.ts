@@ -27,7 +27,7 @@ export const profile = {
     fields: { fullName: 'Name', phone: 'Phone', company: 'Company', preferenceNotes: 'Preference notes' },
     phoneHint: 'Include the country code, such as +1 or +31.',
     notesPlaceholder: 'How you like your arrivals handled',
-    notesHint: 'Up to 1,000 characters.',
+    notesHint: 'Fills in the notes of each new request. Up to 1,000 characters.',
   },
   aircraft: {
     title: 'Aircraft',

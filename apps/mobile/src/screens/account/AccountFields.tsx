@@ -9,7 +9,7 @@ import { IconButton } from '../../components/ui/Button';
 
 interface AccountFieldProps<Values extends FieldValues> extends Pick<
   TextInputProps,
-  'enterKeyHint' | 'onSubmitEditing' | 'readOnly'
+  'enterKeyHint' | 'onSubmitEditing'
 > {
   control: Control<Values, unknown, Values>;
   name: FieldPath<Values>;

@@ -85,7 +85,12 @@ function NewPasswordForm({ email }: { email: string }) {
     <>
       <Text color="secondary">{t('account.reset.codeSent', { count: CODE_LIFETIME_MINUTES })}</Text>
       {/* Password managers need the address in a field to update the right entry. */}
-      <EmailField control={form.control} name="email" readOnly />
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('code')}
+      />
       <MailedCodeField
         control={form.control}
         name="code"
@@ -106,7 +111,7 @@ function NewPasswordForm({ email }: { email: string }) {
         isBusy={form.formState.isSubmitting}
         onPress={() => void submitForm()}
       />
-      <ResendCodeButton email={email} purpose="reset" />
+      <ResendCodeButton email={form.watch('email')} purpose="reset" />
     </>
   );
 }

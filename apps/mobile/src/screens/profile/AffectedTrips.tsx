@@ -22,9 +22,11 @@ export function AffectedTrips({ warning, trips }: { warning: string; trips: Trip
       <Notice tone="caution" icon="warning" text={warning} />
       {sortedTrips.slice(0, MAX_LISTED_TRIPS).map((trip) => (
         <Column key={trip.id} accessible>
-          <Text variant="bodyStrong">{joinParts(stationById.get(trip.stationId)?.name, trip.reference)}</Text>
+          <Text variant="bodyStrong">
+            {joinParts(stationById.get(trip.stationId)?.name, trip.tailNumber)}
+          </Text>
           <Text variant="codeLight" color="secondary">
-            {joinParts(trip.tailNumber, formatDayZulu(trip.etaUtc))}
+            {joinParts(trip.reference, formatDayZulu(trip.etaUtc))}
           </Text>
         </Column>
       ))}

@@ -6,17 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { FormTextField } from '../../components/fields/TextField';
 import { Divider } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useProfile } from '../../hooks/useProfile';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createAircraftSection } from '../../services/profileEdits';
+import { normalizeCode } from '../prearrival/requestFormContext';
 import { ProfileEditor } from './ProfileEditor';
 
 const aircraftFormSchema = aircraftInputSchema.omit({ id: true });
-
-function normalizeCode(text: string): string {
-  return text.trim().toUpperCase();
-}
 
 export function AircraftScreen({ route }: RootScreenProps<'Aircraft'>) {
   const { t } = useTranslation();
@@ -58,19 +56,27 @@ export function AircraftScreen({ route }: RootScreenProps<'Aircraft'>) {
             enterKeyHint="done"
           />
           <Divider />
-          <Controller
-            control={control}
-            name="isDefault"
-            render={({ field }) => (
-              <SwitchField
-                label={labels.isDefault}
-                detail={t('profile.aircraft.defaultHint')}
-                value={field.value === true}
-                disabled={!hasOtherDefault}
-                onChange={field.onChange}
-              />
-            )}
-          />
+          {hasOtherDefault ? (
+            <Controller
+              control={control}
+              name="isDefault"
+              render={({ field }) => (
+                <SwitchField
+                  label={labels.isDefault}
+                  detail={t('profile.aircraft.defaultHint')}
+                  value={field.value === true}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          ) : (
+            <ListRow
+              icon="check"
+              tone="info"
+              title={labels.isDefault}
+              detail={t('profile.aircraft.defaultHint')}
+            />
+          )}
         </>
       )}
     />

@@ -1,9 +1,9 @@
 /** The Profile tab's settings, which apply to this device only. */
 import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../../components/fields/ChoiceChips';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { Card, Divider } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useAction } from '../../hooks/useAction';
 import { useBiometricMethod, useBiometricSetting } from '../../hooks/useBiometrics';
@@ -52,16 +52,12 @@ export function DeviceSettings() {
       <Divider />
       <Column gap="sm">
         <Text variant="rowTitle">{t('profile.settings.theme')}</Text>
-        <Row role="radiogroup" aria-label={t('profile.settings.theme')} wrap>
-          {THEMES.map((theme) => (
-            <Chip
-              key={theme}
-              label={t(`profile.settings.themes.${theme}`)}
-              isSelected={preferences.theme === theme}
-              onPress={() => savePreference({ theme })}
-            />
-          ))}
-        </Row>
+        <ChoiceChips
+          label={t('profile.settings.theme')}
+          options={THEMES.map((value) => ({ value, label: t(`profile.settings.themes.${value}`) }))}
+          value={preferences.theme}
+          onChange={(theme) => savePreference({ theme })}
+        />
       </Column>
     </Card>
   );

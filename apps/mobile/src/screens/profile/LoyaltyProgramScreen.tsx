@@ -3,15 +3,13 @@ import { LOYALTY_KINDS, loyaltyProgramInputSchema } from '@planeside/domain/prof
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../../components/fields/ChoiceChips';
 import { FieldFrame } from '../../components/fields/FieldFrame';
 import { FormTextField } from '../../components/fields/TextField';
-import { Chip } from '../../components/ui/Chip';
-import { Row } from '../../components/ui/Stack';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createLoyaltySection } from '../../services/profileEdits';
 import { ProfileEditor } from './ProfileEditor';
-import { LOYALTY_ICONS } from './ProfileLists';
 
 const programFormSchema = loyaltyProgramInputSchema.omit({ id: true });
 
@@ -36,17 +34,15 @@ export function LoyaltyProgramScreen({ route }: RootScreenProps<'LoyaltyProgram'
             name="kind"
             render={({ field }) => (
               <FieldFrame label={labels.kind}>
-                <Row role="radiogroup" aria-label={labels.kind} wrap>
-                  {LOYALTY_KINDS.map((kind) => (
-                    <Chip
-                      key={kind}
-                      icon={LOYALTY_ICONS[kind]}
-                      label={t(`profile.loyalty.kinds.${kind}`)}
-                      isSelected={field.value === kind}
-                      onPress={() => field.onChange(kind)}
-                    />
-                  ))}
-                </Row>
+                <ChoiceChips
+                  label={labels.kind}
+                  options={LOYALTY_KINDS.map((value) => ({
+                    value,
+                    label: t(`profile.loyalty.kinds.${value}`),
+                  }))}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
               </FieldFrame>
             )}
           />

@@ -9,7 +9,7 @@ import { StatusChip } from '../../components/ui/Chip';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 
-export const LOYALTY_ICONS = { hotel: 'hotel', car: 'directions-car' } as const;
+const LOYALTY_ICONS = { hotel: 'hotel', car: 'directions-car' } as const;
 
 export function AircraftList({ aircraft }: { aircraft: Aircraft[] }) {
   const { t } = useTranslation();
