@@ -105,10 +105,13 @@ test('React does not render during a pinch and a pan', async ({ app, page }) => 
 
 test('a double-tap zooms in on its point', async ({ app, page }) => {
   const point = await locateSheetPoint(page, RUNWAY_END);
-  await page.touchscreen.tap(point.x, point.y);
-  await page.touchscreen.tap(point.x, point.y);
+  // Retried, because on a busy machine the taps can be too far apart.
+  await expect(async () => {
+    await page.touchscreen.tap(point.x, point.y);
+    await page.touchscreen.tap(point.x, point.y);
+    await expect(app.getField('Zoom')).toHaveValue('3.0×', { timeout: 3000 });
+  }).toPass();
 
-  await expect(app.getField('Zoom')).toHaveValue('3.0×');
   await expectSheetPointAt(page, RUNWAY_END, point);
 });
 

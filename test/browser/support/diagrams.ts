@@ -1,20 +1,22 @@
 /** Finds the viewer's image, and reaches the files that the preview has saved. */
 import { expect } from './fixtures';
 
+const THUMBNAIL_SIDE_PX = 1152;
+
+/** While the image loads, the thumbnail precedes it under the same name. */
 export function getDiagramImage(page, icao) {
-  return page.getByAltText(`${icao} diagram`);
+  return page.getByAltText(`${icao} diagram`).last();
 }
 
 export async function waitForDiagram(page, icao) {
-  await expect
-    .poll(() => getDiagramImage(page, icao).evaluate((image) => image.naturalWidth))
-    .toBeGreaterThan(0);
+  const getHeightPx = () => getDiagramImage(page, icao).evaluate((image) => image.naturalHeight);
+  await expect.poll(getHeightPx).toBeGreaterThan(THUMBNAIL_SIDE_PX);
 }
 
 /** The SHA-256 of the file that the viewer shows. */
-export function getShownHash(page, icao) {
+export async function getShownHash(page, icao) {
+  await waitForDiagram(page, icao);
   return getDiagramImage(page, icao).evaluate(async (image) => {
-    await image.decode();
     const digest = await crypto.subtle.digest('SHA-256', await (await fetch(image.src)).arrayBuffer());
     return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
   });

@@ -13,12 +13,16 @@ import { useSheetGesture } from './useSheetGesture';
 interface DiagramSheetProps {
   edition: DiagramEdition;
   uri: string | null;
+  /** Shown while the full image is decoded. */
+  placeholderUri: string | null;
+  isVisible: boolean;
   camera: SheetCamera;
   geometry: Geometry;
   onError: () => void;
 }
 
-export function DiagramSheet({ edition, uri, camera, geometry, onError }: DiagramSheetProps) {
+export function DiagramSheet(props: DiagramSheetProps) {
+  const { edition, uri, placeholderUri, isVisible, camera, geometry, onError } = props;
   const { t } = useTranslation();
   const { icao, kind, pin } = edition;
   const { zoom, x, y } = camera;
@@ -58,12 +62,14 @@ export function DiagramSheet({ edition, uri, camera, geometry, onError }: Diagra
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.viewport}>
+      <View collapsable={false} style={[styles.viewport, !isVisible && styles.hidden]}>
         <Animated.View style={[styles.layer, frame, sheetTransform]}>
           <Image
             accessible
             accessibilityLabel={t('diagram.name', { icao })}
             source={uri}
+            placeholder={placeholderUri}
+            placeholderContentFit="fill"
             allowDownscaling={false}
             cachePolicy="memory"
             contentFit="fill"
@@ -90,6 +96,7 @@ export function DiagramSheet({ edition, uri, camera, geometry, onError }: Diagra
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  hidden: { opacity: 0 },
   layer: { position: 'absolute', pointerEvents: 'none' },
   pin: { left: -RAMP_PIN_SIZE / 2, top: -RAMP_PIN_SIZE / 2 },
 });

@@ -2,6 +2,7 @@
 import type { StationDetail } from '@planeside/domain/station';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getPaperColorRole } from '../../components/diagram/paperColor';
 import { ScrollBody } from '../../components/ui/ScrollBody';
@@ -30,29 +31,32 @@ export function SavedDiagramViewer({ station, diagram, isNight, onToggleNight }:
   const runAction = useAction();
   const { edition } = diagram;
   const image = useSavedImage(isNight ? edition.night : edition.day);
+  const thumbnail = useSavedImage(edition.thumbnail);
   const backgroundColor = usePalette()[getPaperColorRole(edition, isNight)];
 
   const camera = useSheetCamera();
-  const [viewport, setViewport] = useState<Size | null>(null);
+  // The window stands in until the first layout, so that the image starts loading with the first render.
+  const windowSize = useWindowDimensions();
+  const [measuredViewport, setMeasuredViewport] = useState<Size | null>(null);
+  const { width, height } = measuredViewport ?? windowSize;
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
   const geometry = useMemo(() => {
     const sheet = { width: edition.widthPx, height: edition.heightPx };
-    return viewport && { sheet, viewport, rotationRad: (quarterTurnCount * Math.PI) / 2 };
-  }, [edition.widthPx, edition.heightPx, viewport, quarterTurnCount]);
+    return { sheet, viewport: { width, height }, rotationRad: (quarterTurnCount * Math.PI) / 2 };
+  }, [edition.widthPx, edition.heightPx, width, height, quarterTurnCount]);
 
   // Rotating the sheet or the device can uncover a margin.
   useEffect(() => {
-    if (geometry) camera.animateCamera(clampToViewport(camera.getCamera(), geometry));
+    camera.animateCamera(clampToViewport(camera.getCamera(), geometry));
   }, [camera, geometry]);
 
   /** A screen that is covered by another can report an empty layout. */
-  function updateViewport({ width, height }: Size): void {
-    if (width > 0 && height > 0) setViewport({ width, height });
+  function updateViewport(layout: Size): void {
+    if (layout.width > 0 && layout.height > 0) setMeasuredViewport(layout);
   }
 
   function multiplyZoom(factor: number): void {
-    if (geometry)
-      camera.animateCamera(zoomAboutCenter(camera.getCamera(), camera.targetZoom.get() * factor, geometry));
+    camera.animateCamera(zoomAboutCenter(camera.getCamera(), camera.targetZoom.get() * factor, geometry));
   }
 
   return (
@@ -86,15 +90,15 @@ export function SavedDiagramViewer({ station, diagram, isNight, onToggleNight }:
           onLayout={({ nativeEvent }) => updateViewport(nativeEvent.layout)}
           style={{ flex: 1, backgroundColor }}
         >
-          {geometry && (
-            <DiagramSheet
-              uri={image.uri}
-              edition={edition}
-              camera={camera}
-              geometry={geometry}
-              onError={image.onError}
-            />
-          )}
+          <DiagramSheet
+            uri={image.uri}
+            placeholderUri={isNight ? null : thumbnail.uri}
+            isVisible={measuredViewport !== null}
+            edition={edition}
+            camera={camera}
+            geometry={geometry}
+            onError={image.onError}
+          />
         </GestureHandlerRootView>
       )}
     </ViewerFrame>
