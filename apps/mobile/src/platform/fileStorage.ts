@@ -1,6 +1,6 @@
 /** Durable files that the system never evicts. */
 
-export interface StoredFile {
+interface StoredFile {
   /** Valid for this launch only: iOS moves the documents directory when the app is updated. */
   uri: string;
   byteCount: number;
