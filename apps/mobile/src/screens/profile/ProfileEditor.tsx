@@ -1,10 +1,10 @@
 /** The screen around a profile form: Save, Delete, conflicts with another device, and unsaved changes. */
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { FailureNotice } from '../../components/FailureNotice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
@@ -36,13 +36,11 @@ function ProfileForm<Input extends FieldValues, Values extends SectionValues>({
   ...props
 }: ProfileEditorProps<Input, Values> & { savedValues: Values | undefined }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { saveEdit } = useProfile();
   // Kept from the first render, so that a background refresh cannot pass for something the user has seen.
   const [initialValues] = useState(savedValues);
   const [conflict, setConflict] = useState<EditConflict<Values> | null>(null);
   const [status, setStatus] = useState<'editing' | 'confirmingDelete' | 'deleting' | 'done'>('editing');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   const filledEntries = Object.entries(initialValues ?? {}).filter(([, value]) => value !== null);
   const form = useForm<Input, unknown, Values>({
@@ -52,11 +50,6 @@ function ProfileForm<Input extends FieldValues, Values extends SectionValues>({
   });
   const { isDirty, isSubmitting, errors } = form.formState;
   const showFailure = useFormFailure(form);
-
-  usePreventRemove(isDirty && status !== 'done', ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (status === 'done') navigation.goBack();
-  }, [status, navigation]);
 
   /** `undefined` deletes the entry. */
   async function saveValues(edited: Values | undefined): Promise<void> {
@@ -114,17 +107,7 @@ function ProfileForm<Input extends FieldValues, Values extends SectionValues>({
           onCancel={() => setStatus('editing')}
         />
       )}
-      {blockedAction && (
-        <ConfirmDialog
-          isDestructive
-          title={t('profile.discardTitle')}
-          text={t('profile.discardText')}
-          confirmLabel={t('profile.discard')}
-          cancelLabel={t('profile.keepEditing')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isDirty={isDirty} isSaved={status === 'done'} />
     </Screen>
   );
 }
