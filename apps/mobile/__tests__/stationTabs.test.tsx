@@ -77,3 +77,28 @@ it('drops a guide that may not be stored when its station closes', async () => {
 
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
 });
+
+describe('after an offline restart', () => {
+  async function reopenGuideOffline(guide) {
+    fetchGuide.mockReturnValue(guide);
+    await openTab('Local');
+    await screen.findByText('De Molen');
+    device.network.transport = TRANSPORTS.offline;
+    await device.launchApp();
+    await pressButton(/^EHAM/);
+    await openTab('Local');
+  }
+
+  it('shows a stored guide with "as of"', async () => {
+    await reopenGuideOffline({ ...GUIDE, cacheMinutes: 60 });
+
+    expect(await screen.findByText('De Molen')).toBeOnTheScreen();
+    expect(await screen.findByText(/as of/)).toBeOnTheScreen();
+  });
+
+  it('has no guide when its cache lifetime was 0', async () => {
+    await reopenGuideOffline({ ...GUIDE, cacheMinutes: 0 });
+
+    expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+  });
+});
