@@ -2,7 +2,7 @@
 import type { Coordinates } from '@planeside/domain/geo';
 
 /** `prompt`: the system would ask the user. `denied`: it would refuse without asking. */
-export type LocationPermission = 'granted' | 'prompt' | 'denied';
+type LocationPermission = 'granted' | 'prompt' | 'denied';
 
 export interface LocationProvider {
   /** Never shows a prompt. */
