@@ -1,5 +1,6 @@
 /** The durable job queue. Payloads hold ids only, so no personal data is stored with a job. */
 import { hash } from 'node:crypto';
+import { performance } from 'node:perf_hooks';
 import pMap from 'p-map';
 import PgBoss from 'pg-boss';
 import { acquireLock, runTransaction, type Database, type Transaction } from './database';
@@ -41,6 +42,8 @@ export interface JobQueue {
 
 const POLL_INTERVAL_MS = 250;
 const WORKER_CONCURRENCY = 4;
+// Above this event-loop utilization, jobs run one at a time, so that requests come first.
+const BUSY_UTILIZATION = 0.7;
 // pg-boss sorts the whole backlog for each fetch, so a fetch takes many jobs.
 const FETCH_SIZE = 40;
 // A fetched job that has not started by then goes back to the queue, well before it would expire.
@@ -58,6 +61,16 @@ const QUEUE_POLICY = {
 function toBossConnection(transaction: Transaction): PgBoss.Db {
   return {
     executeSql: (text, values) => transaction.$client.query({ name: hash('sha1', text), text, values }),
+  };
+}
+
+/** The returned function judges by the load since its previous call. */
+function createConcurrencyChooser(): () => number {
+  let previousUsage = performance.eventLoopUtilization();
+  return () => {
+    const { utilization } = performance.eventLoopUtilization(previousUsage);
+    previousUsage = performance.eventLoopUtilization();
+    return utilization > BUSY_UTILIZATION ? 1 : WORKER_CONCURRENCY;
   };
 }
 
@@ -79,6 +92,7 @@ export async function startJobQueue(database: Database, logger: Logger): Promise
   async function runNextJobs<Payload>(
     name: JobName,
     handler: (payload: Payload) => Promise<void>,
+    concurrency: number,
     signal: AbortSignal,
   ): Promise<boolean> {
     const jobs = await boss.fetch<Payload>(name, { batchSize: FETCH_SIZE });
@@ -94,7 +108,7 @@ export async function startJobQueue(database: Database, logger: Logger): Promise
         logger.warn({ err, jobName: name, jobId: job.id }, 'job failed and will be retried');
       }
     }
-    await pMap(jobs, runJob, { concurrency: WORKER_CONCURRENCY });
+    await pMap(jobs, runJob, { concurrency });
 
     const retryIds = jobs.map(({ id }) => id).filter((id) => !succeededIds.includes(id));
     if (succeededIds.length > 0) await boss.deleteJob(name, succeededIds);
@@ -115,11 +129,15 @@ export async function startJobQueue(database: Database, logger: Logger): Promise
     },
 
     // pg-boss's own work() does not await a job's completion and can crash on a lost connection.
-    startWorker: (name, handler) =>
-      startLoop(`${name} worker`, POLL_INTERVAL_MS, logger, async (signal) => {
+    startWorker(name, handler) {
+      const chooseConcurrency = createConcurrencyChooser();
+      return startLoop(`${name} worker`, POLL_INTERVAL_MS, logger, async (signal) => {
         let hasProgress = true;
-        while (hasProgress && !signal.aborted) hasProgress = await runNextJobs(name, handler, signal);
-      }),
+        while (hasProgress && !signal.aborted) {
+          hasProgress = await runNextJobs(name, handler, chooseConcurrency(), signal);
+        }
+      });
+    },
 
     stop: () => boss.stop({ graceful: false }),
   };

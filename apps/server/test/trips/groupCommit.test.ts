@@ -3,7 +3,7 @@ import { buildTrip } from '@planeside/domain/tripLifecycle';
 import { describe, expect, it } from 'vitest';
 import { buildSubmission } from '../../../../test/support/fixtures';
 import { setUpTestServer } from '../../../../test/support/serverPerFile';
-import { waitForTripMail } from '../../../../test/support/tripSteps';
+import { beginTransaction, waitForBlockedQuery, waitForTripMail } from '../../../../test/support/tripSteps';
 import { createSessionFinder } from '../../src/services/sessions';
 import { createTripWriter } from '../../src/services/trips/groupCommit';
 
@@ -34,6 +34,18 @@ describe('trips written in one event-loop turn', () => {
     expect(await Promise.all(trips.map(writeTrip))).toEqual([true, false]);
     expect((await user.get(`/prearrivals/${id}`)).body).toEqual(trips[0]);
   });
+});
+
+it('a batch that waits for a lock does not hold up the next batch', async () => {
+  const transaction = await beginTransaction(server);
+  await transaction.query('select from users where id = $1 for update', [user.id]);
+  const blockedWrite = writeTrip(buildUserTrip(user.id));
+  await waitForBlockedQuery(server);
+
+  expect(await writeTrip(buildUserTrip(otherUser.id))).toBe(true);
+
+  await transaction.query('commit');
+  await blockedWrite;
 });
 
 it('sessions looked up in one event-loop turn each resolve to their own user', async () => {

@@ -50,18 +50,18 @@ export function createTripLister({ database, getNow }: ServerContext) {
     past: prepareQuery('list_past_trips', 'descending', not(isUpcoming)),
   };
 
-  /** Returns a `Page<Trip>` as UTF-8 JSON. */
+  /** Returns a `Page<Trip>` as JSON text. */
   return async function listTrips(
     userId: string,
     scope: TripScope | 'all',
     cursor?: Cursor,
-  ): Promise<Buffer> {
+  ): Promise<string> {
     const { statement, firstCursor } = queryByScope[scope];
     const upcomingSince = new Date(getNow().getTime() - UPCOMING_GRACE_MS);
     const [row] = await statement.execute({ userId, upcomingSince, ...(cursor ?? firstCursor) });
     const cursorMember = row?.hasMore
       ? `,"nextCursor":"${formatCursor({ time: row.lastEta, id: row.lastId })}"`
       : '';
-    return Buffer.from(`{"items":[${row?.itemsJson ?? ''}]${cursorMember}}`);
+    return `{"items":[${row?.itemsJson ?? ''}]${cursorMember}}`;
   };
 }
