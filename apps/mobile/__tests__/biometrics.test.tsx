@@ -132,13 +132,14 @@ describe('with biometric sign-in on', () => {
     authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
     Linking.addEventListener.mockClear();
     // In development, React Navigation logs a link to a screen that is not mounted yet.
-    jest.spyOn(console, 'error').mockReturnValueOnce();
+    const consoleSpy = jest.spyOn(console, 'error').mockReturnValue();
     await device.launchApp();
     await screen.findByText(`Use ${METHOD_NAME}`);
     await act(async () => {
       for (const [, handleLink] of Linking.addEventListener.mock.calls)
         handleLink({ url: 'planeside://profile' });
     });
+    consoleSpy.mockRestore();
     expect(getAccount()).toBeNull();
 
     await pressButton(`Use ${METHOD_NAME}`);
