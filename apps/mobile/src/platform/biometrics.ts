@@ -3,7 +3,7 @@
 export type BiometricKind = 'fingerprint' | 'touchId' | 'faceId' | 'face';
 export type BiometricResult = 'passed' | 'failed' | 'cancelled' | 'lockedOut' | 'unavailable';
 
-export interface BiometricPrompt {
+interface BiometricPrompt {
   message: string;
   cancelLabel: string;
 }
