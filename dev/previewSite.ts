@@ -33,16 +33,14 @@ export async function buildStaticSite(projectDirectory: string, apiUrl: string):
 /** The caller makes `site` listen, after adding any routes of its own. */
 export async function startPreviewStack() {
   const apiUrl = `http://${HOST}:${await getPort({ host: HOST })}`;
+  const site = await buildStaticSite(PREVIEW_DIRECTORY, apiUrl);
   const temporaryDatabase = await createTemporaryDatabase();
-  const [stack, site] = await Promise.all([
-    startStack({
-      databaseUrl: temporaryDatabase.url,
-      host: HOST,
-      apiUrl,
-      environment: { RATE_LIMIT_FACTOR: '100' },
-    }),
-    buildStaticSite(PREVIEW_DIRECTORY, apiUrl),
-  ]);
+  const stack = await startStack({
+    databaseUrl: temporaryDatabase.url,
+    host: HOST,
+    apiUrl,
+    environment: { RATE_LIMIT_FACTOR: '100' },
+  });
 
   async function stop(): Promise<void> {
     await Promise.all([site.close(), stack.stop()]);

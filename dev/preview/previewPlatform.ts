@@ -3,9 +3,9 @@ import type { Platform } from '@planeside/mobile/src/platform/platform';
 import { createHttpApi } from '@planeside/mobile/src/services/httpApi';
 import { createSocketChannel } from '@planeside/mobile/src/services/socketChannel';
 import { setStringAsync } from 'expo-clipboard';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { biometrics } from './standIns/biometrics';
 import { Calendar } from './standIns/Calendar';
+import { openDatabase } from './standIns/database';
 import { fileStorage } from './standIns/fileStorage';
 import { openUrl, shareText } from './standIns/links';
 import { locationProvider } from './standIns/location';
@@ -28,7 +28,7 @@ export const previewPlatform: Platform = {
     return () => controller.abort();
   },
 
-  openDatabase: () => openDatabaseAsync('planeside.db'),
+  openDatabase,
   preferenceStorage: createBrowserStorage('preferences'),
   secureStorage: createBrowserStorage('keychain'),
   fileStorage,

@@ -16,7 +16,7 @@ interface Feed {
   snapshotById: Record<string, TripSnapshot>;
 }
 
-const POLL_INTERVAL_MS = 1000;
+const POLLING_INTERVAL_MS = 1000;
 const client = createHttpClient('api');
 
 async function readFeedToEnd(feed: Feed = { cursor: '', snapshotById: {} }): Promise<Feed> {
@@ -32,7 +32,7 @@ export function useFeed() {
   return useQuery({
     queryKey: ['feed'],
     queryFn: (query) => readFeedToEnd(query.client.getQueryData<Feed>(query.queryKey)),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: POLLING_INTERVAL_MS,
   });
 }
 
@@ -47,7 +47,7 @@ export function useCaughtMail() {
   return useQuery({
     queryKey: ['mail'],
     queryFn: () => requireSuccess(client.get<CaughtMail[]>('/mail')),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: POLLING_INTERVAL_MS,
   });
 }
 

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { requestChangesSchema, travelRequestSchema, tripVersionSchema } from './prearrival';
 import { allowBlank, createTextSchema, externalIdSchema } from './text';
-import { instantSchema } from './time';
+import { instantSchema } from './instant';
 import { FLIGHT_EVENT_KINDS, timelineEntrySchema, tripSchema } from './trip';
 
 // Strict, because a misspelled field would otherwise be dropped without the station knowing.

@@ -1,7 +1,7 @@
 /** The machine-coded errors that the server sends and the app handles. */
-import { z } from 'zod';
+import type { z } from 'zod';
 
-const STATUS_BY_ERROR_CODE = {
+export const STATUS_BY_ERROR_CODE = {
   bad_request: 400,
   unauthorized: 401,
   invalid_credentials: 401,
@@ -25,12 +25,11 @@ export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 /** Maps a field's dotted path, such as `travel.rooms`, to the message shown beside it. */
 export type FieldErrors = Record<string, string>;
 
-export const errorBodySchema = z.object({
-  code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).optional(),
-});
-export type ErrorBody = z.infer<typeof errorBodySchema>;
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  fields?: FieldErrors;
+}
 
 interface ApiErrorDetails {
   fields?: FieldErrors;

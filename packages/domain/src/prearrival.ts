@@ -18,7 +18,7 @@ import {
   externalIdSchema,
   uuidSchema,
 } from './text';
-import { instantSchema } from './time';
+import { instantSchema } from './instant';
 
 export const FUEL_TYPES = ['none', 'JetA', 'JetA1', 'Avgas'] as const;
 export type FuelType = (typeof FUEL_TYPES)[number];

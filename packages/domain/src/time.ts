@@ -1,5 +1,4 @@
 /** Instants and their display in UTC or a station's zone. The device's own zone is never consulted. */
-import { z } from 'zod';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -11,18 +10,6 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 /** A point in time: a `Date`, an ISO 8601 string with an offset, or epoch milliseconds. */
 export type Instant = Date | string | number;
-
-const INSTANT_MESSAGE = 'Use an ISO 8601 time with an offset, such as 2027-03-14T02:30Z.';
-const MAX_INSTANT_MS = Date.UTC(3000, 0);
-
-/** An ISO 8601 time with an offset and optional seconds, normalised to UTC. */
-export const instantSchema = z
-  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], INSTANT_MESSAGE)
-  .refine((text) => Date.parse(text) >= 0 && Date.parse(text) < MAX_INSTANT_MS, {
-    error: INSTANT_MESSAGE,
-    abort: true,
-  })
-  .overwrite((text) => new Date(text).toISOString());
 
 export function toEpochMs(instant: Instant): number {
   return new Date(instant).getTime();

@@ -1,13 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { instantSchema } from '../src/instant';
 import { deriveReference } from '../src/reference';
-import {
-  formatDayZulu,
-  formatDuration,
-  formatStationTime,
-  formatTimestamp,
-  instantSchema,
-  MINUTE_MS,
-} from '../src/time';
+import { formatDayZulu, formatDuration, formatStationTime, formatTimestamp, MINUTE_MS } from '../src/time';
 
 describe('formatting, on a device in New York', () => {
   it("prints a UTC time that falls in the device's clock-change gap", () => {

@@ -19,10 +19,10 @@ export function DiscardGuard({ isDirty, isSaved }: { isDirty: boolean; isSaved: 
   return (
     <ConfirmDialog
       isDestructive
-      title={t('profile.discardTitle')}
-      text={t('profile.discardText')}
-      confirmLabel={t('profile.discard')}
-      cancelLabel={t('profile.keepEditing')}
+      title={t('common.discardTitle')}
+      text={t('common.discardText')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />

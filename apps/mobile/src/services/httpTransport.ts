@@ -1,6 +1,7 @@
 /** Sends HTTP requests and tells the API's own answers from those of proxies and captive portals. */
 import { SERVER_TIME_HEADER } from '@planeside/domain/api';
-import { ApiError, ConnectionError, errorBodySchema } from '@planeside/domain/errors';
+import { errorBodySchema } from '@planeside/domain/errorBody';
+import { ApiError, ConnectionError } from '@planeside/domain/errors';
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ApiOptions } from '../platform/platform';
 

@@ -40,7 +40,7 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
-const POLL_INTERVAL_MS = 250;
+const POLLING_INTERVAL_MS = 250;
 const WORKER_CONCURRENCY = 4;
 // Above this event-loop utilization, jobs run one at a time, so that requests come first.
 const BUSY_UTILIZATION = 0.7;
@@ -131,7 +131,7 @@ export async function startJobQueue(database: Database, logger: Logger): Promise
     // pg-boss's own work() does not await a job's completion and can crash on a lost connection.
     startWorker(name, handler) {
       const chooseConcurrency = createConcurrencyChooser();
-      return startLoop(`${name} worker`, POLL_INTERVAL_MS, logger, async (signal) => {
+      return startLoop(`${name} worker`, POLLING_INTERVAL_MS, logger, async (signal) => {
         let hasProgress = true;
         while (hasProgress && !signal.aborted) {
           hasProgress = await runNextJobs(name, handler, chooseConcurrency(), signal);

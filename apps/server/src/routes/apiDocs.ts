@@ -1,7 +1,7 @@
 /** The OpenAPI description, generated from the route schemas, and its page at `/docs`. */
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
-import { errorBodySchema } from '@planeside/domain/errors';
+import { errorBodySchema } from '@planeside/domain/errorBody';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../package.json';
 import type { Router } from './router';

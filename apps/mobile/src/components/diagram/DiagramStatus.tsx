@@ -1,5 +1,5 @@
 /** What the Airport tab and the viewer say about a diagram that is missing or may be out of date. */
-import { getEditionCurrency } from '@planeside/domain/diagram';
+import { getEditionCurrency } from '@planeside/domain/diagramRules';
 import { formatDate } from '@planeside/domain/time';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';

@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, type NotificationFeedbackType } from 'expo-haptics';
 import { openURL } from 'expo-linking';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Share } from 'react-native';
 import type { Platform } from '../platform';
 import { biometrics } from './biometrics';
@@ -18,10 +18,13 @@ import { notificationDisplay } from './notificationDisplay';
 import { secureStorage } from './secureStorage';
 
 export function createDeviceModules(apiUrl: string): Omit<Platform, 'createApi' | 'channel'> {
+  // Opened once: expo-sqlite shares one native connection between handles, and releasing any handle closes it.
+  let database: SQLiteDatabase | undefined;
+
   return {
     onConnectivityChange: (handler) => subscribeToConnectivity(apiUrl, handler),
 
-    openDatabase: () => openDatabaseAsync('planeside.db'),
+    openDatabase: async () => (database ??= await openDatabaseAsync('planeside.db')),
     preferenceStorage: AsyncStorage,
     secureStorage,
     fileStorage,

@@ -1,5 +1,5 @@
 /** One airport in Offline diagrams: its stations, size and currency, and a Remove button. */
-import { getEditionCurrency } from '@planeside/domain/diagram';
+import { getEditionCurrency } from '@planeside/domain/diagramRules';
 import { joinParts } from '@planeside/domain/requestText';
 import type { StationDetail } from '@planeside/domain/station';
 import { useNavigation } from '@react-navigation/native';

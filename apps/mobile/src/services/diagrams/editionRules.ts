@@ -1,10 +1,6 @@
 /** Which editions of a station's diagram the device needs, and which one it shows. */
-import {
-  findEditionInForce,
-  hasEditionBegun,
-  type DiagramEdition,
-  type DiagramImage,
-} from '@planeside/domain/diagram';
+import type { DiagramEdition, DiagramImage } from '@planeside/domain/diagram';
+import { findEditionInForce, hasEditionBegun } from '@planeside/domain/diagramRules';
 import type { StationDetail } from '@planeside/domain/station';
 
 /** An edition whose three images are on the device. */

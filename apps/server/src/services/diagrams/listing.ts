@@ -1,5 +1,6 @@
 /** The editions that each station's detail lists at a given time. */
-import { findEditionInForce, hasEditionBegun, type DiagramEdition } from '@planeside/domain/diagram';
+import type { DiagramEdition } from '@planeside/domain/diagram';
+import { findEditionInForce, hasEditionBegun } from '@planeside/domain/diagramRules';
 import type { StationDetail } from '@planeside/domain/station';
 import type { Database } from '../../core/database';
 import { groupBy } from '@planeside/domain/groupBy';

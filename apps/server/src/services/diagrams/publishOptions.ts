@@ -1,6 +1,6 @@
 /** Validates the options of `admin diagram` as they were typed. */
 import { createLineSchema } from '@planeside/domain/text';
-import { instantSchema } from '@planeside/domain/time';
+import { instantSchema } from '@planeside/domain/instant';
 import { OperatorError } from '../../core/operatorError';
 import type { StationPin } from '../../models/diagrams';
 import type { Airport } from './airports';

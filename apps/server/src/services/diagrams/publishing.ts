@@ -1,5 +1,5 @@
 /** Publishes a chart or a ground layout as an edition of an airport's diagram. */
-import { findEditionInForce, hasEditionBegun } from '@planeside/domain/diagram';
+import { findEditionInForce, hasEditionBegun } from '@planeside/domain/diagramRules';
 import type { Database } from '../../core/database';
 import { publishEvent } from '../../core/eventBus';
 import { OperatorError } from '../../core/operatorError';

@@ -1,5 +1,5 @@
 /** Brings the drawn runway diagrams up to date with the network. */
-import { findEditionInForce } from '@planeside/domain/diagram';
+import { findEditionInForce } from '@planeside/domain/diagramRules';
 import pMap from 'p-map';
 import type { Database } from '../../core/database';
 import { publishEvent } from '../../core/eventBus';

@@ -1,6 +1,6 @@
 /** Reads and writes editions and their images. Deleting an edition deletes its images. */
 import { hash, randomUUID } from 'node:crypto';
-import { findEditionInForce, hasEditionBegun } from '@planeside/domain/diagram';
+import { findEditionInForce, hasEditionBegun } from '@planeside/domain/diagramRules';
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import {
   acquireLock,

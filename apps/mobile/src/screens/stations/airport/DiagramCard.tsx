@@ -1,5 +1,6 @@
 /** The diagram's thumbnail, edition and saved state. Pressing it opens the viewer. */
-import { getEditionCurrency, type DiagramEdition } from '@planeside/domain/diagram';
+import type { DiagramEdition } from '@planeside/domain/diagram';
+import { getEditionCurrency } from '@planeside/domain/diagramRules';
 import { joinParts } from '@planeside/domain/requestText';
 import type { StationDetail } from '@planeside/domain/station';
 import { formatDate } from '@planeside/domain/time';

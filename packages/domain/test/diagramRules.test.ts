@@ -1,6 +1,6 @@
 /** Which edition is in force, and how current it is. */
 import { expect, test } from 'vitest';
-import { findEditionInForce, getEditionCurrency } from '../src/diagram';
+import { findEditionInForce, getEditionCurrency } from '../src/diagramRules';
 
 const runwayDiagram = { kind: 'runway', effectiveFrom: '2027-01-05T00:00:00.000Z' };
 const decemberChart = {
