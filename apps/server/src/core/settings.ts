@@ -37,7 +37,7 @@ const PULL_MESSAGE = 'must be a number of seconds, above 0 and at most 3600';
 const serverVariablesSchema = databaseSettingsSchema.extend({
   PUBLIC_URL: httpUrlSchema,
   SMTP_URL: createUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@host'),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  MAIL_FROM: z.string().includes('@', { error: 'must contain an e-mail address' }),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
     .number(PORT_MESSAGE)
