@@ -4,7 +4,7 @@ import { buildSubmission } from '../../../test/support/fixtures';
 import { applyCommand, createTrip } from '../src/tripLifecycle';
 
 export const NOW = new Date('2027-03-13T12:00:00.000Z');
-export const ETA = '2027-03-14T02:30:00.000Z';
+const ETA = '2027-03-14T02:30:00.000Z';
 
 export const REQUESTER = {
   id: 'user-1',

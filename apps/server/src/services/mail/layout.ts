@@ -2,7 +2,7 @@
 import type { LabeledValue } from '@planeside/domain/requestText';
 import escapeHtml from 'escape-html';
 
-export interface MailSection {
+interface MailSection {
   title: string;
   rows: LabeledValue[];
 }

@@ -4,7 +4,7 @@ import { LoggableError } from '../../core/logger';
 import type { Settings } from '../../core/settings';
 import { renderMailBody, type MailBody } from './layout';
 
-export interface OutgoingMail extends MailBody {
+interface OutgoingMail extends MailBody {
   /** Becomes the Message-ID, so that a receiver can drop a copy sent again after a crash. */
   id: string;
   to: string;
