@@ -92,6 +92,19 @@ describe('amending a sent trip', () => {
     expect(app.getView(tripId)).toMatchObject({ trip: { crew: 3, pax: 9 }, delivery: null });
   });
 
+  it('is not applied again when its response was lost and the station then changed the field', async () => {
+    const { app, server, network, reconnect, submitThenDisconnect } = await createScenario();
+    const tripId = await submitThenDisconnect();
+    network.transport = TRANSPORTS.responseLost;
+    await app.editTrip(tripId, { pax: 9 });
+    await advanceTime();
+    server.backOffice.answerTrip(tripId, { status: 'changed', changes: { pax: 2 } });
+
+    await reconnect();
+
+    expect(app.getView(tripId)).toMatchObject({ trip: { pax: 2 }, delivery: null });
+  });
+
   it('shows the real status when the trip was completed meanwhile', async () => {
     const { app, server, reconnect, submitThenDisconnect } = await createScenario();
     const tripId = await submitThenDisconnect({ etaUtc: getTimeFromNow(MINUTE_MS) });
@@ -135,5 +148,28 @@ describe('a conflict on one field', () => {
     await advanceTime();
 
     expect(server.trips.get(tripId)).toMatchObject({ pax: expectedPax, crew: 3 });
+  });
+});
+
+describe('a new fuel quantity', () => {
+  async function editQuantityOffline() {
+    const scenario = await createScenario();
+    const tripId = await scenario.submitThenDisconnect({ fuelType: 'JetA', fuelQty: 1000, fuelUnit: 'USG' });
+    await scenario.app.editTrip(tripId, { fuelQty: 1200 });
+    return { ...scenario, tripId };
+  }
+
+  it("is not merged with the station's change of unit", async () => {
+    const { app, server, reconnect, tripId } = await editQuantityOffline();
+    server.backOffice.answerTrip(tripId, { status: 'changed', changes: { fuelUnit: 'L' } });
+
+    await reconnect();
+
+    expect(app.getView(tripId).delivery?.conflicts).toEqual([{ field: 'fuelUnit', from: 'L', to: 'USG' }]);
+  });
+
+  it('is listed without the unchanged type and unit', async () => {
+    const { app, tripId } = await editQuantityOffline();
+    expect(app.getView(tripId).delivery.changes).toEqual([{ field: 'fuelQty', from: 1000, to: 1200 }]);
   });
 });

@@ -73,6 +73,20 @@ describe('cancelling a sent trip offline', () => {
     expect(app.getView(tripId)).toMatchObject(STILL_STANDS);
   });
 
+  it('keeps a conflicting edit when its own refusal is dismissed', async () => {
+    const { app, server, reconnect, submitThenDisconnect } = await createScenario();
+    const tripId = await submitThenDisconnect({ etaUtc: getTimeFromNow(2 * HOUR_MS) });
+    server.backOffice.answerTrip(tripId, { status: 'changed', changes: { pax: 2 } });
+    await app.editTrip(tripId, { pax: 9 });
+    await app.outbox.cancelTrip(tripId);
+    await advanceTime(90 * MINUTE_MS);
+    await reconnect();
+
+    await app.outbox.dismissRefusal(tripId);
+
+    expect(app.getView(tripId).delivery?.conflicts).toEqual([{ field: 'pax', from: 2, to: 9 }]);
+  });
+
   it('is not held up by a conflicting edit before it', async () => {
     const { app, server, reconnect, submitThenDisconnect } = await createScenario();
     const tripId = await submitThenDisconnect();

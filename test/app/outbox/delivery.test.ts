@@ -53,6 +53,19 @@ describe('a new request', () => {
     expect(app.getView(tripId)).toMatchObject({ trip: { status: 'submitted', version: 1 }, delivery: null });
   });
 
+  it('becomes Submitted when its loyalty program was deleted while it waited', async () => {
+    const { app } = await createScenario();
+    const travel = { rooms: 1, hotelNights: 1, hotelLoyaltyId: 'deleted', hotelLoyaltyNumber: 'H123' };
+
+    const tripId = await app.submitTrip({ travel });
+    await advanceTime();
+
+    expect(app.getView(tripId)).toMatchObject({
+      trip: { version: 1, travel: { hotelLoyaltyNumber: 'H123' } },
+      delivery: null,
+    });
+  });
+
   it('arrives once when the app is killed mid-send', async () => {
     const { app, server, network, startProcess } = await createScenario(createDelayedTransport().transport);
     const tripId = await app.submitTrip();
@@ -145,6 +158,17 @@ describe('retries', () => {
     expect(server.trips.size).toBe(0);
 
     await advanceTime(1000);
+    expect(server.trips.size).toBe(1);
+  });
+
+  it('are not delayed when the device clock is set back', async () => {
+    const { app, server, reconnect } = await createScenario(TRANSPORTS.offline);
+    await app.submitTrip();
+    await advanceTime();
+    vi.setSystemTime(Date.now() - HOUR_MS);
+
+    await reconnect();
+
     expect(server.trips.size).toBe(1);
   });
 

@@ -1,7 +1,8 @@
 /** The real outbox on real SQL, as a process that tests can kill and start again. */
 import { randomUUID } from 'node:crypto';
-import { diffRequest, toRequestContent } from '@planeside/domain/requestChanges';
+import { toRequestContent } from '@planeside/domain/requestChanges';
 import { migrateLocalDatabase, openRecordTable } from '../../../apps/mobile/src/services/localDatabase';
+import { listAmendmentChanges } from '../../../apps/mobile/src/services/outbox/conflicts';
 import { createOutbox } from '../../../apps/mobile/src/services/outbox/outbox';
 import { getTripView, listTripViews } from '../../../apps/mobile/src/services/outbox/tripViews';
 import { loadRecordStore } from '../../../apps/mobile/src/services/recordStore';
@@ -53,6 +54,7 @@ export async function startOutboxProcess({ database, api, userId, getNow = () =>
     },
 
     /** Edits the trip as it is shown, the way the form does. */
-    editTrip: (tripId, changes) => outbox.amendTrip(tripId, diffRequest(getView(tripId).trip, changes)),
+    editTrip: (tripId, changes) =>
+      outbox.amendTrip(tripId, listAmendmentChanges(getView(tripId).trip, changes)),
   };
 }

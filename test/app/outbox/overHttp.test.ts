@@ -57,6 +57,12 @@ it("reads Retry-After from a proxy's 503", async () => {
   expect(app.errors[0].retryAfterSeconds).toBe(120);
 });
 
+it("measures a Retry-After date by the sender's clock, not the device's", async () => {
+  const headers = { date: 'Thu, 01 Jan 2099 12:00:00 GMT', 'retry-after': 'Thu, 01 Jan 2099 12:02:00 GMT' };
+  const { app } = await submitToImpostor(503, headers, 'Busy');
+  expect(app.errors[0].retryAfterSeconds).toBe(120);
+});
+
 it("reports the API's own 401 and keeps the request", async () => {
   const app = await startApp(server.url);
   const tripId = await app.submitTrip();

@@ -6,7 +6,7 @@ import { createMemoryServer } from '../../support/memoryServer';
 import { openSqlJsDatabase } from '../../support/sqlJsDatabase';
 import { startOutboxProcess } from './outboxDevice';
 
-beforeEach(() => void vi.useFakeTimers({ toFake: ['Date', 'setTimeout', 'clearTimeout'] }));
+beforeEach(() => void vi.useFakeTimers({ toFake: ['Date', 'performance', 'setTimeout', 'clearTimeout'] }));
 afterEach(() => void vi.useRealTimers());
 
 /** Lets pending work finish, and timers fire for `durationMs`. */

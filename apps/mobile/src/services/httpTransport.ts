@@ -16,10 +16,11 @@ export const BINARY_RESPONSE_CONFIG: AxiosRequestConfig = {
   },
 };
 
-/** `Retry-After` holds either a number of seconds or an HTTP date. */
+/** `Retry-After` holds either a number of seconds or an HTTP date by the clock of the `Date` header. */
 function readRetryAfterSeconds(response: AxiosResponse): number | undefined {
   const header = String(response.headers['retry-after']);
-  const seconds = /^\d+$/.test(header) ? Number(header) : (Date.parse(header) - Date.now()) / 1000;
+  const responseTimeMs = Date.parse(String(response.headers.date));
+  const seconds = /^\d+$/.test(header) ? Number(header) : (Date.parse(header) - responseTimeMs) / 1000;
   return seconds > 0 ? seconds : undefined;
 }
 

@@ -1,6 +1,5 @@
 /** Edits a trip, sent or not. Only the fields that the user changed are queued. */
 import type { RequestContent } from '@planeside/domain/prearrival';
-import { diffRequest } from '@planeside/domain/requestChanges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -9,6 +8,7 @@ import { StackHeader } from '../../components/ui/Header';
 import { useAccount } from '../../hooks/useAccount';
 import { useProfile } from '../../hooks/useProfile';
 import type { RootScreenProps } from '../../navigation/routes';
+import { listAmendmentChanges } from '../../services/outbox/conflicts';
 import { createProfileValues, toEditValues } from '../../services/requestForm/formValues';
 import { toFormErrors } from '../../services/requestForm/parseForm';
 import { getServerNow } from '../../stores/connection';
@@ -29,7 +29,7 @@ function TripEditor({ view, station }: LoadedTrip) {
   });
 
   async function saveChanges(content: RequestContent): Promise<void> {
-    const changes = diffRequest(trip, content);
+    const changes = listAmendmentChanges(trip, content);
     if (changes.length > 0 || delivery?.refusal?.fields) await outbox.amendTrip(trip.id, changes);
     setSaved(true);
   }

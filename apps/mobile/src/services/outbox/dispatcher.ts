@@ -12,6 +12,7 @@ export interface DispatcherContext extends SenderContext {
   onError: (operation: string, error: unknown) => void;
 }
 
+/** Times are from `performance.now()`, so a change of the device's clock does not move them. */
 interface Backoff {
   failureCount: number;
   retryAt: number;
@@ -83,7 +84,7 @@ export function createDispatcher(context: DispatcherContext) {
       await sendAndSettle(queueId, operation);
       backoffById.delete(queueId);
     } catch (error) {
-      backoffById.set(queueId, getNextBackoff(backoffById.get(queueId), error, Date.now()));
+      backoffById.set(queueId, getNextBackoff(backoffById.get(queueId), error, performance.now()));
       context.onError(`send ${operation.kind}`, error);
     }
     sendingIds.setState((ids) => ids.filter((id) => id !== queueId), true);
@@ -95,7 +96,7 @@ export function createDispatcher(context: DispatcherContext) {
     const isAwaitingLateArrival =
       operation.kind === 'withdraw' && operation.isAbsentFromServer && !context.trips.get(queueId);
     const recheckDelayMs = isAwaitingLateArrival ? operation.queuedAt + LATE_ARRIVAL_WINDOW_MS - getNow() : 0;
-    return Math.max(retryAt - Date.now(), notBefore - Date.now(), recheckDelayMs);
+    return Math.max(retryAt - performance.now(), notBefore - performance.now(), recheckDelayMs);
   }
 
   function dispatchDueQueues(): void {

@@ -121,3 +121,9 @@ export function addRefusal(queue: Operation[], refused: Operation, refusal: Erro
   }
   return queue.map((operation) => (operation === refused ? { ...operation, refusal } : operation));
 }
+
+/** A refused amendment ahead of a refused cancellation stays, since its refusal has not been shown yet. */
+export function removeLastRefusal(queue: Operation[]): Operation[] {
+  const lastRefused = queue.filter((operation) => operation.refusal && operation.kind !== 'submit').at(-1);
+  return queue.filter((operation) => operation !== lastRefused);
+}

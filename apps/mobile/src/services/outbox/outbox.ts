@@ -7,6 +7,7 @@ import {
   addAmendment,
   addCancellation,
   listQueuedChanges,
+  removeLastRefusal,
   type Operation,
   type QueuedRequest,
 } from './operations';
@@ -47,11 +48,8 @@ export function createOutbox(context: DispatcherContext) {
     /** Cancels a sent trip, or discards a request whose arrival is not confirmed. */
     cancelTrip: (tripId: string) => enqueue(tripId, (queue) => addCancellation(queue, tripId, getNow())),
 
-    /** Drops a refused amendment or cancellation, leaving the trip as the server has it. */
-    dismissRefusal: (tripId: string) =>
-      enqueue(tripId, (queue) =>
-        queue.filter((operation) => !operation.refusal || operation.kind === 'submit'),
-      ),
+    /** Drops the refused amendment or cancellation that the trip shows. */
+    dismissRefusal: (tripId: string) => enqueue(tripId, removeLastRefusal),
 
     /** Sends a conflicting amendment again, without the fields for which the user accepts the server's value. */
     resolveConflict: (tripId: string, acceptedFields: RequestField[]) =>

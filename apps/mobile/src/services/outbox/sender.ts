@@ -1,11 +1,11 @@
 /** Sends one operation. Every request is idempotent, so repeating it after a crash or a timeout is safe. */
 import type { PlanesideApi } from '@planeside/domain/api';
 import { ApiError } from '@planeside/domain/errors';
-import { applyChanges, diffRequest, toRequestChanges } from '@planeside/domain/requestChanges';
+import { applyChanges, toRequestChanges } from '@planeside/domain/requestChanges';
 import type { Trip } from '@planeside/domain/trip';
 import { i18n } from '../../locales/i18n';
 import { mergeTrips, type TripReplica } from '../tripReplica';
-import { findConflicts } from './conflicts';
+import { findConflicts, listAmendmentChanges } from './conflicts';
 import {
   combineChanges,
   type AmendOperation,
@@ -47,7 +47,7 @@ function getFirstVersion(trip: Trip): Trip {
 async function sendSubmission(context: SenderContext, { request }: SubmitOperation): Promise<Operation[]> {
   const trip = await storeTrip(context, context.api.submitTrip(request));
   // A difference means that an attempt from before the user's edit got there first.
-  const changes = diffRequest(getFirstVersion(trip), request);
+  const changes = listAmendmentChanges(getFirstVersion(trip), request);
   return changes.length > 0
     ? [{ kind: 'amend', tripId: trip.id, changeId: context.generateId(), changes }]
     : [];

@@ -1,6 +1,11 @@
 /** Trips as the user should see them: the server's copy with what still waits in the outbox. */
 import type { ErrorBody } from '@planeside/domain/errors';
-import { applyChanges, toRequestChanges, type FieldChange } from '@planeside/domain/requestChanges';
+import {
+  applyChanges,
+  areValuesEqual,
+  toRequestChanges,
+  type FieldChange,
+} from '@planeside/domain/requestChanges';
 import { PAST_ETA_MESSAGE } from '@planeside/domain/requestRules';
 import type { Trip } from '@planeside/domain/trip';
 import { buildTrip } from '@planeside/domain/tripLifecycle';
@@ -58,9 +63,10 @@ export function getTripView(
   const changes = listQueuedChanges(queue);
   const refusal = (subject === 'cancellation' ? queue.at(-1) : head)?.refusal;
   const conflicts = refusal?.code === 'version_conflict' ? findConflicts(baseTrip, changes) : [];
+  const unsentChanges = rebaseChanges(baseTrip, changes).filter(({ from, to }) => !areValuesEqual(from, to));
   return {
     trip: applyChanges(baseTrip, toRequestChanges(changes)),
-    delivery: { subject, refusal, changes: rebaseChanges(baseTrip, changes), conflicts },
+    delivery: { subject, refusal, changes: unsentChanges, conflicts },
   };
 }
 
