@@ -29,6 +29,8 @@ function getTimeKey(key: string): string {
 export async function loadResponseCache({ table, signal, onError }: CacheOptions) {
   // Rows stay JSON text until a screen asks for them, which keeps parsing out of the launch.
   const storedJson = new Map((await table.readAll()).map(({ key, json }) => [key, json]));
+  // After a failed write the stored data is older than the data in memory, and must not get its fetch time.
+  const unsavedKeys = new Set<string>();
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: (error) => onError('fetch', error) }),
     defaultOptions: {
@@ -55,8 +57,11 @@ export async function loadResponseCache({ table, signal, onError }: CacheOptions
     );
   }
 
-  async function storeRecords(records: Record<string, object>): Promise<void> {
-    if (!signal.aborted) await table.write(records);
+  async function storeRecords(key: string, records: Record<string, object>): Promise<void> {
+    if (signal.aborted) return;
+    unsavedKeys.add(key);
+    await table.write(records);
+    unsavedKeys.delete(key);
   }
 
   /** Options for `useQuery`, `fetchQuery` and `prefetchQuery`. */
@@ -70,11 +75,17 @@ export async function loadResponseCache({ table, signal, onError }: CacheOptions
         if (typeof lifetimeMs === 'number') return lifetimeMs;
         return data ? lifetimeMs(data) : 0;
       },
-      async queryFn() {
+      async queryFn(queryContext) {
         const cached = getData<Data>(key);
         const data = await resource.fetch(cached);
-        const records = { [getTimeKey(key)]: { time: Date.now() }, ...(data !== cached && { [key]: data }) };
-        const write = resource.shouldStore?.(data) === false ? table.remove([key]) : storeRecords(records);
+        // Reading `signal` before the response would make the library cancel the query on unmount.
+        const isSuperseded = queryContext.signal.aborted;
+        if (isSuperseded) return data;
+
+        const isStored = data === cached && !unsavedKeys.has(key);
+        const records = { [getTimeKey(key)]: { time: Date.now() }, ...(!isStored && { [key]: data }) };
+        const write =
+          resource.shouldStore?.(data) === false ? table.remove([key]) : storeRecords(key, records);
         // A full disk must not hide data that was just fetched.
         write.catch((error: unknown) => onError('store response', error));
         return data;
@@ -94,7 +105,7 @@ export async function loadResponseCache({ table, signal, onError }: CacheOptions
     const data = current && getNextData(current);
     if (data) queryClient.setQueryData([key], data, { updatedAt: getFetchTime(key) });
     if (wasFetching) void queryClient.invalidateQueries({ queryKey: [key] });
-    if (data) await storeRecords({ [key]: data });
+    if (data) await storeRecords(key, { [key]: data });
   }
 
   return { queryClient, getQueryOptions, getData, updateData };
