@@ -10,19 +10,33 @@ const LEAD_TIMES_MS = [6 * HOUR_MS, 90 * MINUTE_MS, 15 * MINUTE_MS];
 // iOS keeps at most 64 scheduled notifications.
 const MAX_REMINDER_COUNT = 60;
 
+/** While a change of the ETA is unsent, the station still expects the aircraft at the previous one. */
+function listEtas({ trip, delivery }: TripView): string[] {
+  const stationEta = delivery?.changes.find(({ field }) => field === 'etaUtc')?.from;
+  return typeof stationEta === 'string' ? [stationEta, trip.etaUtc] : [trip.etaUtc];
+}
+
 /** `showAt` is by the device's clock, which is `clockOffsetMs` behind the server's. */
 export function planReminders(unsentTrips: TripView[], clockOffsetMs: number): Reminder[] {
-  return unsentTrips
-    .flatMap(({ trip, delivery }) =>
-      LEAD_TIMES_MS.map((leadTimeMs) => ({
+  function planReminder(view: TripView, leadTimeMs: number): Reminder[] {
+    const { trip, delivery } = view;
+    const futureTimes = listEtas(view)
+      .map((eta) => toEpochMs(eta) - leadTimeMs - clockOffsetMs)
+      .filter((time) => time > Date.now());
+    if (futureTimes.length === 0) return [];
+    return [
+      {
         id: `${REMINDER_ID_PREFIX}${trip.id}:${leadTimeMs}`,
         tripId: trip.id,
         title: i18n.t(`delivery.reminderTitle.${delivery?.subject ?? 'request'}`, { tail: trip.tailNumber }),
         body: i18n.t('delivery.reminderBody', { eta: formatDayZulu(trip.etaUtc) }),
-        showAt: toEpochMs(trip.etaUtc) - leadTimeMs - clockOffsetMs,
-      })),
-    )
-    .filter((reminder) => reminder.showAt > Date.now())
+        showAt: Math.min(...futureTimes),
+      },
+    ];
+  }
+
+  return unsentTrips
+    .flatMap((view) => LEAD_TIMES_MS.flatMap((leadTimeMs) => planReminder(view, leadTimeMs)))
     .sort((left, right) => left.showAt - right.showAt)
     .slice(0, MAX_REMINDER_COUNT);
 }
