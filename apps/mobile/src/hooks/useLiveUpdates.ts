@@ -3,6 +3,7 @@ import { SECOND_MS } from '@planeside/domain/time';
 import { useEffect } from 'react';
 import { runInBackground } from '../services/errorReporting';
 import { INBOX_KEY } from '../services/inbox';
+import { refreshTrip } from '../services/tripReplica';
 import { usePreferenceStore } from '../stores/preferences';
 import { useAccount } from './useAccount';
 import { useInbox } from './useInbox';
@@ -11,7 +12,7 @@ import { UPCOMING_TRIPS_KEY } from './useTrips';
 
 export function useLiveUpdates(): void {
   const platform = usePlatform();
-  const { token, cache } = useAccount();
+  const { token, api, cache, trips } = useAccount();
   // Stations outside the US answer without a live message.
   useInbox({ refetchInterval: 30 * SECOND_MS });
 
@@ -20,10 +21,12 @@ export function useLiveUpdates(): void {
     const removeHandler = platform.channel.onMessage((message) => {
       for (const key of [INBOX_KEY, UPCOMING_TRIPS_KEY])
         void cache.queryClient.invalidateQueries({ queryKey: [key] });
-      if (message.type === 'resync' || !usePreferenceStore.getState().notificationsEnabled) return;
+      if (message.type === 'resync') return;
 
       const { id, title, body, preArrivalId } = message.notification;
-      if (shownIds.has(id)) return;
+      // The upcoming list does not hold a trip that is long past its ETA.
+      if (preArrivalId) runInBackground(platform, 'refresh trip', refreshTrip(trips, api, preArrivalId));
+      if (shownIds.has(id) || !usePreferenceStore.getState().notificationsEnabled) return;
       shownIds.add(id);
       runInBackground(
         platform,
@@ -36,5 +39,5 @@ export function useLiveUpdates(): void {
       removeHandler();
       platform.channel.unregister();
     };
-  }, [platform, token, cache]);
+  }, [platform, token, api, cache, trips]);
 }

@@ -13,7 +13,9 @@ export function useNow(alsoAt = Infinity): number {
   useEffect(() => {
     const nextMinute = (Math.floor(now / MINUTE_MS) + 1) * MINUTE_MS;
     const nextUpdate = alsoAt > now ? Math.min(alsoAt, nextMinute) : nextMinute;
-    const timer = setTimeout(() => setDeviceTime(Date.now()), Math.max(nextUpdate - getServerNow(), 0) + 5);
+    const wasClockSetBack = getServerNow() < now;
+    const delayMs = wasClockSetBack ? 0 : Math.max(nextUpdate - getServerNow(), 0);
+    const timer = setTimeout(() => setDeviceTime(Date.now()), delayMs + 5);
     return () => clearTimeout(timer);
   }, [now, alsoAt]);
 

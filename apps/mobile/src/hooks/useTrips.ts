@@ -17,9 +17,9 @@ const TRIPS_LIFETIME_MS = 3 * SECOND_MS;
 /** Keeps upcoming trips current. `data` is defined once they have been fetched at least once. */
 export function useUpcomingTripsSync(options?: FetchOptions) {
   const { api, trips } = useAccount();
-  async function fetch() {
-    await refreshUpcomingTrips(trips, api, getServerNow());
-    return { hasSynced: true };
+  async function fetch(lastSync: { syncedAt: number } | undefined) {
+    await refreshUpcomingTrips(trips, api, lastSync?.syncedAt ?? getServerNow());
+    return { syncedAt: getServerNow() };
   }
   return useResource({ key: UPCOMING_TRIPS_KEY, lifetimeMs: TRIPS_LIFETIME_MS, fetch }, options);
 }

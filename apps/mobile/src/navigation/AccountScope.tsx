@@ -2,6 +2,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ContactSheet } from '../components/contact/ContactSheet';
+import { TripStationPrefetch } from '../components/trips/TripStationPrefetch';
 import { AccountContext } from '../hooks/useAccount';
 import { useDiagramSync } from '../hooks/useDiagramSync';
 import { useHasElapsed } from '../hooks/useHasElapsed';
@@ -22,7 +23,7 @@ function DeferredWork() {
   useLiveUpdates();
   useNotificationTaps();
   useUnsentReminders();
-  return null;
+  return <TripStationPrefetch />;
 }
 
 function BackgroundWork() {

@@ -36,6 +36,7 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
   const { signal } = controller;
   const onError = (operation: string, error: unknown) => reportFailure(platform, operation, error);
 
+  const tripTable = openRecordTable(database, 'trips', userId);
   const [cache, diagrams, trips, queues, drafts] = await Promise.all([
     loadResponseCache({ table: openRecordTable(database, 'cache', userId), signal, onError }),
     loadDiagramCache({
@@ -46,7 +47,7 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
       getNow,
       onError,
     }),
-    loadRecordStore<Trip>(openRecordTable(database, 'trips', userId), signal),
+    loadRecordStore<Trip>(tripTable, signal),
     loadRecordStore<Operation[]>(openRecordTable(database, 'outbox', userId)),
     loadRecordStore<Draft>(openRecordTable(database, 'drafts', userId)),
   ]);
@@ -62,6 +63,13 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
       await cache.queryClient.invalidateQueries({ queryKey: [PROFILE_KEY] });
     }
   }
+
+  /** A queued amendment or cancellation cannot be shown without its trip. */
+  async function deleteTripsWithoutQueue(): Promise<void> {
+    const tripIds = (await tripTable.readAll()).map(({ key }) => key);
+    await tripTable.remove(tripIds.filter((tripId) => !queues.get(tripId)));
+  }
+
   const generateId = () => platform.generateId();
   const outbox = createOutbox({ api, trips, queues, signal, getNow, generateId, onAccepted, onError });
   outbox.sendNow();
@@ -91,11 +99,12 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
     signal,
     /** Stops sending and storing responses. */
     close: () => controller.abort(),
-    /** Deletes what can be fetched again, and keeps drafts and the outbox. */
+    /** Deletes what can be fetched again, and keeps drafts, the outbox and the trips that it refers to. */
     async clearCachedData() {
       await Promise.all([
         diagrams.store.deleteAll(),
-        deleteUserRecords(database, userId, ['cache', 'trips']),
+        deleteUserRecords(database, userId, ['cache']),
+        deleteTripsWithoutQueue(),
       ]);
     },
     async clearAllData() {

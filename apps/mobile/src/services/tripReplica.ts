@@ -28,9 +28,16 @@ export async function refreshTrip(replica: TripReplica, api: TripApi, tripId: st
   }
 }
 
-export async function refreshUpcomingTrips(replica: TripReplica, api: TripApi, now: number): Promise<void> {
+/** Also refreshes the stored trips that have left Upcoming since `lastSyncedAt`. */
+export async function refreshUpcomingTrips(
+  replica: TripReplica,
+  api: TripApi,
+  lastSyncedAt: number,
+): Promise<void> {
   const storedTrips = [...replica.state.getState().values()];
-  const unlistedIds = new Set(storedTrips.filter((trip) => isTripUpcoming(trip, now)).map((trip) => trip.id));
+  const unlistedIds = new Set(
+    storedTrips.filter((trip) => isTripUpcoming(trip, lastSyncedAt)).map((trip) => trip.id),
+  );
 
   let cursor: string | undefined;
   do {
@@ -40,7 +47,7 @@ export async function refreshUpcomingTrips(replica: TripReplica, api: TripApi, n
     cursor = page.nextCursor;
   } while (cursor);
 
-  // These were cancelled or completed elsewhere, and would otherwise stay in Upcoming.
+  // These may have been cancelled or completed elsewhere, and would otherwise keep their old status.
   for (const tripId of unlistedIds) await refreshTrip(replica, api, tripId);
 }
 

@@ -9,6 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { StackHeader } from '../../components/ui/Header';
 import { Icon } from '../../components/ui/Icon';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useAccount } from '../../hooks/useAccount';
@@ -96,6 +97,7 @@ function NewRequest({ navigation, route: { params }, station, profile }: NewRequ
         navigation.replace('Confirmation', { tripId: id });
       }}
     >
+      {station.retired && <Notice tone="caution" icon="info" text={t('station.retired')} />}
       {earlierDraft && !params.draftId && (
         <Card>
           <ListRow

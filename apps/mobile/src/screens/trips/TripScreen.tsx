@@ -19,7 +19,7 @@ import { ArrivalForecastCard } from '../../components/weather/ArrivalForecastCar
 import { usePalette } from '../../hooks/useTheme';
 import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useUpcomingTripsSync } from '../../hooks/useTrips';
+import { useTripSync, useUpcomingTripsSync } from '../../hooks/useTrips';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showStationContacts } from '../../stores/contactSheet';
 import { CancelSection } from './CancelSection';
@@ -74,10 +74,12 @@ function TripDetail(props: LoadedTrip) {
   const sync = useUpcomingTripsSync();
   const { view, station } = props;
   const { trip } = view;
+  // TripLoader makes the first fetch. A refresh needs it too, since `sync` leaves out past trips.
+  const tripSync = useTripSync(trip.id, { enabled: false });
 
   return (
     <Screen header={<TripHeader {...props} />}>
-      <ScrollBody onRefresh={sync.refetch}>
+      <ScrollBody onRefresh={() => Promise.all([sync.refetch(), tripSync.refetch()])}>
         {view.delivery?.subject !== 'request' && <AsOfNotice state={sync} />}
         <CardColumns
           first={

@@ -21,9 +21,10 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
 import { useHaptics } from '../../hooks/useHaptics';
+import { usePlatform } from '../../hooks/usePlatform';
 import { createStyleHook } from '../../hooks/useTheme';
+import { describeFailure, reportFailure } from '../../services/errorReporting';
 import { parseUtcInstant } from '../../services/requestForm/parseForm';
 import { getServerNow } from '../../stores/connection';
 import { RADIUS, SPACE } from '../../theme/metrics';
@@ -34,7 +35,7 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
   const { t } = useTranslation();
   const styles = useStyles();
   const { outbox } = useAccount();
-  const runAction = useAction();
+  const platform = usePlatform();
   const playHaptic = useHaptics();
   // The trip as it was when the sheet opened, so that a double tap cannot add a delay twice.
   const [trip] = useState(view.trip);
@@ -42,6 +43,13 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
   const [time, setTime] = useState(formatClock(trip.etaUtc));
   const [error, setError] = useState<string>();
   const typedEta = parseUtcInstant(date, time, trip.etaUtc);
+
+  async function queueEta(etaUtc: string): Promise<void> {
+    const changes = diffRequest(trip, { etaUtc });
+    if (changes.length > 0) await outbox.amendTrip(trip.id, changes);
+    playHaptic('success');
+    onClose();
+  }
 
   function saveEta(etaUtc: string | null): void {
     if (!etaUtc) return setError(t('prearrival.errors.time'));
@@ -52,11 +60,10 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
     if (errors.etaUtc) return setError(errors.etaUtc);
     if (errors.etdUtc) return setError(t('trips.etaAfterDeparture'));
 
-    runAction('update ETA', async () => {
-      const changes = diffRequest(trip, { etaUtc });
-      if (changes.length > 0) await outbox.amendTrip(trip.id, changes);
-      playHaptic('success');
-      onClose();
+    // A toast would be hidden behind the sheet.
+    queueEta(etaUtc).catch((failure: unknown) => {
+      reportFailure(platform, 'update ETA', failure);
+      setError(describeFailure(failure));
     });
   }
 
