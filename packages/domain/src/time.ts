@@ -52,8 +52,10 @@ export function toWallClock(instant: Instant, timeZone: string): Date | null {
   const parts = getZoneFormatter(timeZone)?.formatToParts(toEpochMs(instant));
   if (!parts) return null;
   const readPart = (type: string) => Number(parts.find((part) => part.type === type)?.value);
+  // Hermes on Android formats `h23` with ICU's 1-24 hour symbol, so the day's first hour can read 24.
+  const hour = readPart('hour') % 24;
   return new Date(
-    Date.UTC(readPart('year'), readPart('month') - 1, readPart('day'), readPart('hour'), readPart('minute')),
+    Date.UTC(readPart('year'), readPart('month') - 1, readPart('day'), hour, readPart('minute')),
   );
 }
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { instantSchema } from '../src/instant';
 import { deriveReference } from '../src/reference';
 import { formatDayZulu, formatDuration, formatStationTime, formatTimestamp, MINUTE_MS } from '../src/time';
@@ -33,6 +33,18 @@ describe('formatting, on a device in New York', () => {
   ])('words %d minutes as %s', (minutes, expected) => {
     expect(formatDuration(minutes * MINUTE_MS)).toBe(expected);
   });
+});
+
+it("keeps the station's day when the runtime formats its first hour as 24", () => {
+  vi.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValueOnce([
+    { type: 'month', value: '1' },
+    { type: 'day', value: '9' },
+    { type: 'year', value: '2027' },
+    { type: 'hour', value: '24' },
+    { type: 'minute', value: '30' },
+  ]);
+
+  expect(formatStationTime('2027-01-08T23:30Z', 'Europe/Amsterdam')).toBe('Sat 00:30');
 });
 
 describe('instantSchema', () => {
