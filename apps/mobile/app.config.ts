@@ -1,5 +1,6 @@
 /** The Expo configuration. `APP_VARIANT` selects development, preview or production (the default). */
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 const VARIANTS = {
   development: { name: 'Planeside Dev', scheme: 'planeside-dev', applicationId: 'com.planeside.app.dev' },
@@ -36,6 +37,34 @@ const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/crashlytics',
 ];
 const faceIDPermission = 'Planeside uses Face ID to sign you in without your password.';
+const localNetworkPermission = 'Planeside Dev connects to the development server on your network.';
+
+/** expo-notifications prepares for remote push, but the app shows local notifications only. */
+function removeRemotePush(baseConfig: ExpoConfig): ExpoConfig {
+  const iosConfig = withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+  return withAndroidManifest(iosConfig, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return modConfig;
+  });
+}
+
+/** On a device set to Arabic or Hebrew, Android would mirror each route and a diagram's ramp pin. */
+function disableRightToLeftLayout(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (modConfig) => {
+    const { $: attributes } = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    attributes['android:supportsRtl'] = 'false';
+    attributes['tools:replace'] = 'android:supportsRtl';
+    return modConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: variant.name,
@@ -51,7 +80,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp },
+      ...(allowsPlainHttp && { NSLocalNetworkUsageDescription: localNetworkPermission }),
+    },
   },
   android: {
     package: variant.applicationId,
@@ -63,6 +95,26 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_WIFI_STATE',
+      // From the dependencies of expo-notifications: remote push, the install referrer and launcher badges.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      'android.permission.READ_APP_BADGE',
+      'com.anddoes.launcher.permission.UPDATE_COUNT',
+      'com.htc.launcher.permission.READ_SETTINGS',
+      'com.htc.launcher.permission.UPDATE_SHORTCUT',
+      'com.huawei.android.launcher.permission.CHANGE_BADGE',
+      'com.huawei.android.launcher.permission.READ_SETTINGS',
+      'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+      'com.majeur.launcher.permission.UPDATE_BADGE',
+      'com.oppo.launcher.permission.READ_SETTINGS',
+      'com.oppo.launcher.permission.WRITE_SETTINGS',
+      'com.sec.android.provider.badge.permission.READ',
+      'com.sec.android.provider.badge.permission.WRITE',
+      'com.sonyericsson.home.permission.BROADCAST_BADGE',
+      'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+      'me.everything.badger.permission.BADGE_COUNT_READ',
+      'me.everything.badger.permission.BADGE_COUNT_WRITE',
     ],
   },
   extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey), hasFirebase },
@@ -95,4 +147,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default disableRightToLeftLayout(removeRemotePush(config));
