@@ -174,3 +174,13 @@ describe('with biometric sign-in on', () => {
     expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 });
+
+it('does not prompt over an open session when the activity is recreated', async () => {
+  await device.submitSignIn();
+  await acceptOffer();
+
+  await device.recreateActivity();
+
+  await findStationList();
+  expect(authenticateAsync).not.toHaveBeenCalled();
+});

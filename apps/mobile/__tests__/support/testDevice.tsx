@@ -90,6 +90,13 @@ export async function createTestDevice({ server = createMemoryServer(), platform
     await screen.findAllByRole('heading');
   }
 
+  /** Mounts the app again in the same process, as Android does after a change of font size. */
+  async function recreateActivity() {
+    app.unmount();
+    app = render(<App platform={platform} />);
+    await screen.findAllByRole('heading');
+  }
+
   async function submitSignIn({ email, password } = credentials) {
     await fillField('E-mail', email);
     await fillField('Password', password);
@@ -102,5 +109,15 @@ export async function createTestDevice({ server = createMemoryServer(), platform
     await screen.findByText(/^All stations/);
   }
 
-  return { server, network, database, platform, user, launchApp, submitSignIn, launchSignedIn };
+  return {
+    server,
+    network,
+    database,
+    platform,
+    user,
+    launchApp,
+    recreateActivity,
+    submitSignIn,
+    launchSignedIn,
+  };
 }

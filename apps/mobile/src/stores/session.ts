@@ -111,6 +111,8 @@ export async function openStoredSession(platform: Platform): Promise<boolean> {
 
 /** A session behind the biometric prompt is only marked as locked; its token is not read. */
 export async function restoreSession(platform: Platform): Promise<void> {
+  // Android mounts the app again, with the stores intact, when it recreates the activity.
+  if (useSessionStore.getState().account) return;
   const { rememberMe, sessionUserId, biometricChoices } = usePreferenceStore.getState();
   // The iOS keychain outlives an uninstall and the preferences do not, so this covers an earlier install too.
   if (!rememberMe || sessionUserId === null) {
