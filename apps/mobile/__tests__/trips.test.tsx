@@ -116,3 +116,15 @@ it('opens Trip Detail when a notification launches the app', async () => {
 
   expect(await screen.findByText(`Trip ${trip.reference}`)).toBeOnTheScreen();
 });
+
+it('closes the contact sheet when a notification is tapped', async () => {
+  const { trip } = await launchWithLiveTrip();
+  await pressButton('Contact Teterboro');
+  const [reportTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  const request = { identifier: 'reminder:1', content: { data: { tripId: trip.id } } };
+
+  act(() => reportTap({ notification: { request } }));
+
+  await screen.findByText(`Trip ${trip.reference}`);
+  expect(screen.queryByRole('heading', { name: 'Contact Teterboro' })).toBeNull();
+});

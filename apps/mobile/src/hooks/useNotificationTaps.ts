@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { runInBackground } from '../services/errorReporting';
 import { REMINDER_ID_PREFIX } from '../services/reminders';
+import { closeContactSheet } from '../stores/contactSheet';
 import { useAccount } from './useAccount';
 import { usePlatform } from './usePlatform';
 
@@ -14,7 +15,10 @@ export function useNotificationTaps(): void {
   useEffect(
     () =>
       platform.notifications.onTap(({ id, tripId }) => {
-        if (tripId) navigation.navigate('Trip', { tripId });
+        if (tripId) {
+          closeContactSheet();
+          navigation.navigate('Trip', { tripId });
+        }
         if (!id.startsWith(REMINDER_ID_PREFIX))
           runInBackground(platform, 'mark read', outbox.markMessagesRead([id]));
       }),
