@@ -2,9 +2,5 @@
 import { Notice } from './ui/Notice';
 
 export function FailureNotice({ message }: { message: string | undefined }) {
-  return (
-    message !== undefined && (
-      <Notice role="alert" aria-live="polite" tone="danger" icon="error" text={message} />
-    )
-  );
+  return message !== undefined && <Notice role="alert" tone="danger" icon="error" text={message} />;
 }

@@ -1,5 +1,6 @@
 /** A tinted line of information, caution or danger. */
-import type { ViewProps } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, type ViewProps } from 'react-native';
 import { usePalette } from '../../hooks/useTheme';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
@@ -16,7 +17,14 @@ interface NoticeProps extends ViewProps {
   isStrip?: boolean;
 }
 
+/** With the role `alert` or `status`, screen readers announce `text` when it appears or changes. */
 export function Notice({ tone, icon, text, numberOfLines, isStrip, style, ...props }: NoticeProps) {
+  const isAnnounced = props.role === 'alert' || props.role === 'status';
+  // iOS has no live regions, so `aria-live` would leave VoiceOver silent.
+  useEffect(() => {
+    if (isAnnounced) AccessibilityInfo.announceForAccessibility(text);
+  }, [isAnnounced, text]);
+
   const frame = {
     paddingHorizontal: isStrip ? SPACE.lg : SPACE.md,
     paddingVertical: SPACE.sm,

@@ -23,13 +23,7 @@ export function ResendCodeButton({ email, purpose }: CodeRequest) {
         onPress={sendRequest}
       />
       {status === 'succeeded' && (
-        <Notice
-          role="status"
-          aria-live="polite"
-          tone="good"
-          icon="mark-email-read"
-          text={t('account.code.resent')}
-        />
+        <Notice role="status" tone="good" icon="mark-email-read" text={t('account.code.resent')} />
       )}
       <FailureNotice message={failureMessage} />
     </>

@@ -46,15 +46,7 @@ export function SignInScreen() {
   const isLocked = useSessionStore((session) => session.isLocked);
   return (
     <AccountPage title={t('account.signIn')}>
-      {notice && (
-        <Notice
-          role="status"
-          aria-live="polite"
-          tone="info"
-          icon="info"
-          text={t(`account.notices.${notice}`)}
-        />
-      )}
+      {notice && <Notice role="status" tone="info" icon="info" text={t(`account.notices.${notice}`)} />}
       <CredentialsForm mode="signIn" />
       {isLocked && <UnlockButton />}
       <Row gap="xs" justify="center" wrap>

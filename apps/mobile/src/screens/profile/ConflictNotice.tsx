@@ -26,7 +26,6 @@ export function ConflictNotice({ remoteValues, labels }: ConflictNoticeProps) {
   return (
     <Notice
       role="alert"
-      aria-live="polite"
       tone="caution"
       icon="sync-problem"
       text={lines.join('\n')}
