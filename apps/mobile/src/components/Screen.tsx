@@ -33,13 +33,16 @@ export function Screen({
   const gutters = useGutters();
   const { bottom } = useSafeAreaInsets();
   const isOnline = useConnectionStore((connection) => connection.isOnline);
+  const footerPadding = Math.max(bottom, SPACE.md);
+  // The keyboard covers the bottom inset, so the footer's padding for that inset may go behind it.
+  const keyboardOffset = footer ? SPACE.md - footerPadding : 0;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
       {header}
       {!isOnline && <OfflineStrip />}
       <Column grow>{children}</Column>
       {footer ? (
-        <View style={[styles.footer, gutters, { paddingBottom: Math.max(bottom, SPACE.md) }]}>
+        <View style={[styles.footer, gutters, { paddingBottom: footerPadding }]}>
           <View style={styles.footerContent}>{footer}</View>
         </View>
       ) : null}

@@ -52,6 +52,8 @@ export function TextField({
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           placeholderTextColor={palette.secondary}
+          // iOS keeps a multiline input above the keyboard only when the input itself cannot scroll.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...(isCode && CODE_INPUT_PROPS)}
           {...inputProps}
           onFocus={() => setFocused(true)}

@@ -43,7 +43,11 @@ export function Sheet({ title, onClose, children, isCentered }: SheetProps) {
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, { marginTop: insets.top + SPACE.xl }, isFloating && styles.floatingFrame]}
+        style={[
+          styles.frame,
+          { marginTop: insets.top + SPACE.xl },
+          isFloating && [styles.floatingFrame, { marginBottom: insets.bottom + SPACE.xl }],
+        ]}
       >
         <View onAccessibilityEscape={onClose} style={[styles.panel, isFloating && styles.floatingPanel]}>
           <Row style={styles.titleRow}>
@@ -104,7 +108,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 const useStyles = createStyleHook((palette) => ({
   backdrop: { backgroundColor: palette.scrim },
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  floatingFrame: { justifyContent: 'center', margin: SPACE.xl },
+  floatingFrame: { justifyContent: 'center', marginHorizontal: SPACE.xl },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,

@@ -15,7 +15,7 @@ export function AccountPage({ title, children }: { title: string; children: Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayoutSize();
-  const { bottom } = useSafeAreaInsets();
+  const { top, right, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <ScrollView
@@ -35,7 +35,7 @@ export function AccountPage({ title, children }: { title: string; children: Reac
             </Text>
           </Column>
         </HeaderSurface>
-        <View style={isWide && styles.wideHalf}>
+        <View style={isWide && [styles.wideHalf, { paddingTop: top, paddingRight: right }]}>
           <Column gap="md" style={[styles.form, { paddingBottom: bottom + SPACE.xl }]}>
             <Text role="heading" variant="headline">
               {title}
@@ -44,12 +44,21 @@ export function AccountPage({ title, children }: { title: string; children: Reac
           </Column>
         </View>
       </ScrollView>
+      {/* The status bar's text is light, and the form can lie or scroll beneath it. */}
+      <View style={[styles.statusBarBackdrop, { height: top }]} />
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: palette.headerStart,
+  },
   content: { flexGrow: 1 },
   wideContent: { flexDirection: 'row' },
   wideHalf: { flex: 1, maxHeight: '100%', justifyContent: 'center' },

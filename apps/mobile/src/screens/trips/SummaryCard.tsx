@@ -13,7 +13,11 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useNow } from '../../hooks/useNow';
+import { MIN_TARGET_SIZE, SPACE } from '../../theme/metrics';
 import { UpdateEtaSheet } from './UpdateEtaSheet';
+
+/** Without a `flexBasis`, Yoga measures a row of growing children at its parent's full width and wraps it. */
+const ICON_ROW_WIDTH = 3 * MIN_TARGET_SIZE + 2 * SPACE.sm;
 
 function TimeFact({ label, value }: { label: string; value: string }) {
   return (
@@ -42,7 +46,7 @@ function TripActions({ view, station }: LoadedTrip) {
         onPress={() => setEtaSheetOpen(true)}
         style={{ flexGrow: 100 }}
       />
-      <Row style={{ flexGrow: 1 }}>
+      <Row style={{ flexGrow: 1, flexBasis: ICON_ROW_WIDTH }}>
         <IconButton
           grow
           icon="edit"
