@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { openDatabase } from './standIns/database';
 import { NotificationBanner } from './standIns/notifications';
 import { SystemSheetHost } from './standIns/systemSheet';
 
@@ -20,6 +21,8 @@ const useLockStatus = create<'waiting' | 'held' | 'blocked'>(() => 'waiting');
 const blockedTimer = setTimeout(() => useLockStatus.setState('blocked'), LOCK_WAIT_MS);
 void navigator.locks.request('planeside-preview', () => {
   clearTimeout(blockedTimer);
+  // The database's worker starts while the app does.
+  void openDatabase();
   useLockStatus.setState('held');
   return new Promise((release) => window.addEventListener('pagehide', release));
 });

@@ -35,6 +35,7 @@ test('a new user files a request, the station is mailed and confirms it', async 
     .toMatchObject([{ recipients: ['ams.ops@fbo.example'] }]);
   const backOfficePage = await context.newPage();
   await backOfficePage.goto('/back-office/');
+  await backOfficePage.getByRole('searchbox').fill(reference);
   const request = backOfficePage.getByRole('article', { name: reference });
   await request.getByRole('button', { name: 'Confirm', exact: true }).click();
   await expect(request).toContainText('Confirmed');
