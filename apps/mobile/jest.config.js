@@ -9,7 +9,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@gluestack-',
   '@legendapp',
-  '@shopify/flash-list',
   'standard-navigation',
   'metar-taf-parser',
   'supercluster',

@@ -12,6 +12,7 @@ export interface FetchState {
 }
 
 export interface ResourceState<Data> extends FetchState {
+  key: string;
   /** Available on the first render when the device has a copy, however old. */
   data: Data | undefined;
   /** When `data` was fetched, in epoch milliseconds by the server's clock. */
@@ -39,5 +40,11 @@ export function useResource<Data extends object>(
     ...cache.getQueryOptions(resource),
     ...options,
   });
-  return { data, fetchedAt: dataUpdatedAt + clockOffsetMs, failure: classifyFailure(error), refetch };
+  return {
+    key: resource.key,
+    data,
+    fetchedAt: dataUpdatedAt + clockOffsetMs,
+    failure: classifyFailure(error),
+    refetch,
+  };
 }

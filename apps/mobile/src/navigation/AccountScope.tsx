@@ -13,6 +13,7 @@ import { useWeatherPrefetch } from '../hooks/useWeather';
 import { useUnsentReminders } from '../hooks/useUnsentReminders';
 import { BiometricOffer } from '../screens/account/BiometricOffer';
 import type { Account } from '../services/account';
+import { useModulePreloading } from './useModulePreloading';
 
 const DEFERRED_WORK_DELAY_MS = 300;
 
@@ -23,6 +24,7 @@ function DeferredWork() {
   useLiveUpdates();
   useNotificationTaps();
   useUnsentReminders();
+  useModulePreloading();
   return <TripStationPrefetch />;
 }
 

@@ -35,6 +35,7 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={frameStyle}>
+      {isWide && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
       {isWide && <BrandMark size={44} />}
       <View role="tablist" style={isWide ? styles.railTabs : styles.barTabs}>
         {state.routes.map((route, index) => {
@@ -89,6 +90,13 @@ const useStyles = createStyleHook((palette) => ({
     borderRightWidth: 1,
     borderColor: palette.cardBorder,
     backgroundColor: palette.card,
+  },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: -1,
+    backgroundColor: palette.headerStart,
   },
   railTabs: { flex: 1, width: 84, maxHeight: 380 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },

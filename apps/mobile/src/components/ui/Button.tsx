@@ -78,7 +78,7 @@ export function IconButton({
   const palette = usePalette();
   const { background, foreground } = VARIANTS[variant];
   return (
-    <ButtonBase
+    <Touchable
       {...props}
       aria-label={label}
       onPress={() => onPress()}
@@ -90,7 +90,7 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} size={variant === 'header' ? 22 : 20} color={color ?? foreground} />
-    </ButtonBase>
+    </Touchable>
   );
 }
 

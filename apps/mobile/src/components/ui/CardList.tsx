@@ -1,7 +1,6 @@
 /** A virtualised list of cards in titled sections. Only the rows on or near the screen are mounted. */
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGutters } from '../../hooks/useGutters';
 import { PAGE_MAX_WIDTH, SPACE } from '../../theme/metrics';
@@ -24,7 +23,31 @@ interface CardListProps<Item> {
   onEndReached?: () => void;
 }
 
-type ListEntry<Item> = { key: string } & ({ type: 'heading'; title: string } | { type: 'card'; item: Item });
+/** One line of the list: a card for each column, under the section's title if the line is its first. */
+interface Line<Item> {
+  key: string;
+  title: string | undefined;
+  items: Item[];
+}
+
+const INITIAL_LINE_COUNT = 8;
+// The visible screen, one above and one below.
+const MOUNTED_SCREEN_COUNT = 3;
+
+function toLines<Item>(
+  { title, items }: CardSection<Item>,
+  columnCount: number,
+  getKey: (item: Item) => string,
+): Line<Item>[] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, lineIndex) => {
+    const lineItems = items.slice(lineIndex * columnCount, (lineIndex + 1) * columnCount);
+    return {
+      key: lineItems.map(getKey).join(),
+      title: lineIndex === 0 ? title : undefined,
+      items: lineItems,
+    };
+  });
+}
 
 export function CardList<Item>({
   sections,
@@ -37,44 +60,41 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const { paddingLeft, paddingRight } = useGutters();
   const { bottom } = useSafeAreaInsets();
-  const entries = useMemo(
-    () =>
-      sections.flatMap(({ title, items }, sectionIndex): ListEntry<Item>[] => {
-        const cards = items.map((item) => ({ type: 'card' as const, key: getKey(item), item }));
-        return title && cards.length > 0
-          ? [{ type: 'heading', key: `heading:${sectionIndex}`, title }, ...cards]
-          : cards;
-      }),
-    [sections, getKey],
+  const lines = useMemo(
+    () => sections.flatMap((section) => toLines(section, columnCount, getKey)),
+    [sections, columnCount, getKey],
   );
 
-  const list = useRef<FlashListRef<ListEntry<Item>>>(null);
-  useLayoutEffect(() => {
-    list.current?.scrollToTop({ animated: false });
+  const list = useRef<FlatList<Line<Item>>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  function renderLine({ item: { title, items } }: { item: Line<Item> }) {
+    return (
+      <View style={styles.line}>
+        {title !== undefined && (
+          <View style={[styles.cell, styles.heading]}>
+            <Heading text={title} />
+          </View>
+        )}
+        {items.map((item) => (
+          <View key={getKey(item)} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            {renderItem(item)}
+          </View>
+        ))}
+      </View>
+    );
+  }
 
   return (
     <View style={styles.frame}>
-      <FlashList
+      <FlatList
         ref={list}
-        data={entries}
-        numColumns={columnCount}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.type}
-        overrideItemLayout={(layout, entry) => {
-          layout.span = entry.type === 'heading' ? columnCount : 1;
-        }}
-        renderItem={({ item: entry }) =>
-          entry.type === 'card' ? (
-            <View style={styles.cell}>{renderItem(entry.item)}</View>
-          ) : (
-            <View style={[styles.cell, styles.heading]}>
-              <Heading text={entry.title} />
-            </View>
-          )
-        }
-        // Left on, a row added at the top would be inserted above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
+        data={lines}
+        renderItem={renderLine}
+        initialNumToRender={INITIAL_LINE_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         onEndReached={onEndReached}
@@ -92,5 +112,6 @@ export function CardList<Item>({
 const styles = StyleSheet.create({
   frame: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: PAGE_MAX_WIDTH },
   cell: { padding: SPACE.xs },
-  heading: { paddingTop: SPACE.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap' },
+  heading: { width: '100%', paddingTop: SPACE.sm },
 });

@@ -10,6 +10,7 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import type { RequestFormValues } from '../../services/requestForm/formValues';
 import type { FormField } from '../../services/requestForm/parseForm';
 import { SPACE } from '../../theme/metrics';
@@ -40,6 +41,7 @@ const CARDS: { Component: (props: CardProps) => ReactNode; fields: FormField[] }
   { Component: DepartureCard, fields: ['etdTime', 'nextIcao'] },
   { Component: ContactDetailsCard, fields: ['contactName', 'contactPhone', 'contactCompany'] },
 ];
+const FIRST_SCREEN_CARD_COUNT = 3;
 
 interface RequestFormScreenProps extends CardProps {
   form: RequestForm;
@@ -65,6 +67,7 @@ export function RequestFormScreen({
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const cardRefs = useRef<(View | null)[]>([]);
+  const shownCards = useIsPastFirstFrame() ? CARDS : CARDS.slice(0, FIRST_SCREEN_CARD_COUNT);
   const isSubmitted = useRef(false);
 
   function showFirstError(errors: FieldErrors<RequestFormValues>): void {
@@ -102,7 +105,7 @@ export function RequestFormScreen({
         <FormProvider {...form}>
           <View ref={contentRef} collapsable={false} style={{ gap: SPACE.md }}>
             {children}
-            {CARDS.map(({ Component }, index) => (
+            {shownCards.map(({ Component }, index) => (
               <View key={index} collapsable={false} ref={(view) => void (cardRefs.current[index] = view)}>
                 <Component {...cardProps} />
               </View>

@@ -22,6 +22,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useNow } from '../../hooks/useNow';
 import { usePlatform } from '../../hooks/usePlatform';
 import { createStyleHook } from '../../hooks/useTheme';
 import { describeFailure, reportFailure } from '../../services/errorReporting';
@@ -42,6 +43,8 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
   const [date, setDate] = useState(formatIsoDate(trip.etaUtc));
   const [time, setTime] = useState(formatClock(trip.etaUtc));
   const [error, setError] = useState<string>();
+  // For a flight that is already late, the presets count from now.
+  const presetBaseMs = Math.max(toEpochMs(trip.etaUtc), Math.ceil(useNow() / MINUTE_MS) * MINUTE_MS);
   const typedEta = parseUtcInstant(date, time, trip.etaUtc);
 
   async function queueEta(etaUtc: string): Promise<void> {
@@ -72,7 +75,7 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
       <Text color="secondary">{t('trips.currentEta', { eta: formatDayZulu(trip.etaUtc) })}</Text>
       <Pair>
         {DELAYS_IN_MINUTES.map((minutes) => {
-          const etaUtc = new Date(toEpochMs(trip.etaUtc) + minutes * MINUTE_MS).toISOString();
+          const etaUtc = new Date(presetBaseMs + minutes * MINUTE_MS).toISOString();
           return (
             <Touchable key={minutes} onPress={() => saveEta(etaUtc)} style={styles.preset}>
               <Text variant="rowTitle" color="action">

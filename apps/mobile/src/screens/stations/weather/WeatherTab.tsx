@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingData } from '../../../components/FetchStatus';
 import { Notice } from '../../../components/ui/Notice';
 import { CardColumns, ScrollBody } from '../../../components/ui/ScrollBody';
+import { useIsPastFirstFrame } from '../../../hooks/useIsPastFirstFrame';
 import { useNow } from '../../../hooks/useNow';
 import { useWeather } from '../../../hooks/useWeather';
 import { HourlyCard } from './HourlyCard';
@@ -15,6 +16,7 @@ export function WeatherTab({ station }: { station: StationDetail }) {
   const { t } = useTranslation();
   const now = useNow();
   const weather = useWeather(station.id);
+  const isPastFirstFrame = useIsPastFirstFrame();
   const report = weather.data;
   return (
     <ScrollBody onRefresh={weather.refetch}>
@@ -25,10 +27,10 @@ export function WeatherTab({ station }: { station: StationDetail }) {
             <>
               <MetarCard report={report} now={now} />
               <HourlyCard report={report} now={now} isUS={station.isUS} />
-              <TafCard report={report} now={now} />
+              {isPastFirstFrame && <TafCard report={report} now={now} />}
             </>
           }
-          second={<NotamCard report={report} now={now} />}
+          second={isPastFirstFrame && <NotamCard report={report} now={now} />}
         />
       ) : (
         <MissingData state={weather} cardCount={3} lineCount={5} />
