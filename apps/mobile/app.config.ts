@@ -20,8 +20,9 @@ if (!variant)
   throw new Error(`APP_VARIANT must be one of ${Object.keys(VARIANTS).join(', ')}, not "${variantName}"`);
 
 const allowsPlainHttp = variantName === 'development';
-const apiUrl = environment.EXPO_PUBLIC_API_URL ?? '';
-if (!(allowsPlainHttp ? /^https?:\/\// : /^https:\/\//).test(apiUrl)) {
+// Prebuild and lint tools read this file without an address; index.ts refuses to start without one.
+const apiUrl = environment.EXPO_PUBLIC_API_URL;
+if (apiUrl !== undefined && !(allowsPlainHttp ? /^https?:\/\// : /^https:\/\//).test(apiUrl)) {
   throw new Error(
     `EXPO_PUBLIC_API_URL must be an https URL (http only with APP_VARIANT=development), not "${apiUrl}"`,
   );

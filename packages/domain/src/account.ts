@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 export const PASSWORD_MIN_LENGTH = 8;
-export const PASSWORD_MAX_LENGTH = 128;
+const PASSWORD_MAX_LENGTH = 128;
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as you@company.com.';
 
 export const emailSchema = z

@@ -17,7 +17,7 @@ export interface NetworkSnapshot {
 /** `upcoming` is ordered by ascending ETA, `past` by descending ETA. */
 export type TripScope = 'upcoming' | 'past';
 
-export interface AccountApi {
+interface AccountApi {
   signUp(credentials: Credentials): Promise<SessionGrant>;
   signIn(credentials: Credentials): Promise<SessionGrant>;
   signOut(): Promise<void>;
@@ -51,7 +51,7 @@ export interface TripApi {
   cancelTrip(tripId: string): Promise<Trip>;
 }
 
-export interface InboxApi {
+interface InboxApi {
   listNotifications(cursor?: string): Promise<InboxPage>;
   markNotificationsRead(ids?: string[]): Promise<void>;
 }

@@ -6,7 +6,7 @@ import { DAY_MS, toEpochMs, type Instant } from './time';
 export const MAX_ETA_DAYS_AHEAD = 365;
 export const PAST_ETA_MESSAGE = 'The ETA must be in the future.';
 
-export function findEtaError(etaUtc: Instant, now: Instant): string | null {
+function findEtaError(etaUtc: Instant, now: Instant): string | null {
   const leadTimeMs = toEpochMs(etaUtc) - toEpochMs(now);
   if (leadTimeMs <= 0) return PAST_ETA_MESSAGE;
   if (leadTimeMs > MAX_ETA_DAYS_AHEAD * DAY_MS) return `The ETA must be within ${MAX_ETA_DAYS_AHEAD} days.`;

@@ -40,10 +40,6 @@ function getZoneFormatter(timeZone: string): Intl.DateTimeFormat | null {
   return formatterByTimeZone.get(timeZone) ?? null;
 }
 
-export function isKnownTimeZone(timeZone: string): boolean {
-  return getZoneFormatter(timeZone) !== null;
-}
-
 /**
  * Returns a `Date` whose UTC fields equal the wall clock in `timeZone`, to the minute, for use with
  * the formatters below. Returns `null` when the runtime does not know `timeZone`.
@@ -82,7 +78,7 @@ export function formatWeekday(instant: Instant): Weekday {
 }
 
 /** `9 Jan` */
-export function formatDayMonth(instant: Instant): string {
+function formatDayMonth(instant: Instant): string {
   const date = new Date(instant);
   return `${date.getUTCDate()} ${date.toUTCString().slice(8, 11)}`;
 }

@@ -4,7 +4,7 @@ import { requestContentSchema, travelRequestSchema } from './prearrival';
 import { fieldChangeSchema } from './requestChanges';
 
 /** Drafts exist only on the device, so `draft` is not among the server's statuses. */
-export const TRIP_STATUSES = ['submitted', 'confirmed', 'changed', 'cancelled', 'completed'] as const;
+const TRIP_STATUSES = ['submitted', 'confirmed', 'changed', 'cancelled', 'completed'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];
 
 export const TIMELINE_KINDS = [...TRIP_STATUSES, 'amended'] as const;

@@ -38,6 +38,7 @@ export function useGuide(stationId: string, enabled = true): ResourceState<Guide
   }, [cache, key, isStorageForbidden]);
 
   return {
+    key,
     data,
     refetch,
     failure: failure ?? (data?.status === 'failed' ? 'failed' : null),

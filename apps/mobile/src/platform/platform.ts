@@ -19,7 +19,7 @@ export interface ApiOptions {
   onUnauthorized?: () => void;
 }
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
 export interface SqlDatabase {

@@ -12,8 +12,6 @@ export interface CachedResource<Data> {
   shouldStore?(data: Data): boolean;
 }
 
-export type ResponseCache = Awaited<ReturnType<typeof loadResponseCache>>;
-
 interface CacheOptions {
   table: RecordTable;
   /** Aborted when the account closes; nothing is stored afterwards. */

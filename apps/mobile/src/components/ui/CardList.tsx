@@ -7,7 +7,7 @@ import { PAGE_MAX_WIDTH, SPACE } from '../../theme/metrics';
 import { Heading } from './Card';
 import { PullToRefresh } from './PullToRefresh';
 
-export interface CardSection<Item> {
+interface CardSection<Item> {
   title?: string;
   items: readonly Item[];
 }

@@ -28,7 +28,7 @@ export interface AmendOperation extends Refusable {
   changes: FieldChange[];
 }
 
-export interface CancelOperation extends Refusable {
+interface CancelOperation extends Refusable {
   kind: 'cancel';
   tripId: string;
 }
@@ -48,7 +48,7 @@ export interface FavoriteOperation extends Refusable {
   isFavorite: boolean;
 }
 
-export interface MarkReadOperation extends Refusable {
+interface MarkReadOperation extends Refusable {
   kind: 'markRead';
   messageIds: string[];
 }

@@ -12,8 +12,6 @@ import {
   type QueuedRequest,
 } from './operations';
 
-export type Outbox = ReturnType<typeof createOutbox>;
-
 export const INBOX_QUEUE_ID = 'inbox';
 
 export function createOutbox(context: DispatcherContext) {
