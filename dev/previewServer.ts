@@ -16,6 +16,8 @@ export function startPreviewServer(
   const exit = once(child, 'exit');
   process.on('exit', () => child.kill());
 
+  const fetchText = async (path: string) => (await fetch(previewUrl + path)).text();
+
   async function fetchPageWhenUp(): Promise<string> {
     while (child.exitCode === null) {
       const [result] = await Promise.allSettled([fetch(previewUrl)]);
@@ -26,10 +28,12 @@ export function startPreviewServer(
   }
 
   return {
-    /** Requests the bundle once, so that the page opens at once for the developer. */
+    /** Requests the bundle and its lazy chunks, so that the page opens at once for the developer. */
     async waitForBundle(): Promise<void> {
       const bundlePath = /<script src="([^"]+)"/.exec(await fetchPageWhenUp())?.[1] ?? '';
-      await (await fetch(previewUrl + bundlePath)).arrayBuffer();
+      const bundle = await fetchText(bundlePath);
+      const chunkPaths = new Set(bundle.match(/(?<=")\/[\w@./-]+\.bundle\?[^"]+/g));
+      await Promise.all([...chunkPaths].map(fetchText));
     },
     async stop(): Promise<void> {
       child.kill();
