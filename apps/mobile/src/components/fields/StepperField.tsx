@@ -1,4 +1,5 @@
 /** A whole number with minus and plus buttons. It can also be typed. */
+import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -22,7 +23,8 @@ export function StepperField<Values extends FieldValues, Output>(props: StepperF
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
-  const boxStyle = useFieldBoxStyle({ isInvalid: fieldState.invalid });
+  const [isFocused, setFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ isInvalid: fieldState.invalid, isFocused });
   const count = parseInt(field.value, 10) || 0;
 
   function setText(text: string): void {
@@ -30,6 +32,11 @@ export function StepperField<Values extends FieldValues, Output>(props: StepperF
     if (/^\d+$/.test(text)) onChangeCount?.(Number(text));
   }
   const addToCount = (step: number) => setText(String(Math.min(Math.max(count + step, min), max)));
+
+  function handleBlur(): void {
+    setFocused(false);
+    field.onBlur();
+  }
 
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
@@ -46,7 +53,8 @@ export function StepperField<Values extends FieldValues, Output>(props: StepperF
           aria-label={label}
           value={field.value}
           onChangeText={setText}
-          onBlur={field.onBlur}
+          onFocus={() => setFocused(true)}
+          onBlur={handleBlur}
           inputMode="numeric"
           selectTextOnFocus
           style={styles.input}
@@ -73,5 +81,8 @@ const useStyles = createStyleHook((palette) => ({
     fontFamily: TEXT_STYLES.code.fontFamily,
     fontSize: TEXT_STYLES.code.fontSize,
     color: palette.text,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

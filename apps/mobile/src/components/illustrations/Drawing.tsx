@@ -1,5 +1,6 @@
 /** The drawings of empty, failed and finished states: a subject on a disc, often with a badge. */
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { usePalette } from '../../hooks/useTheme';
 import type { ColorRole } from '../../theme/palette';
@@ -60,11 +61,16 @@ const DRAWINGS = {
 
 export type DrawingName = keyof typeof DRAWINGS;
 
+// In a shorter window, the full size would push the message's button off the screen.
+const FULL_SIZE_MIN_WINDOW_HEIGHT = 640;
+const REDUCED_SCALE = 0.6;
+
 export function Drawing({ name }: { name: DrawingName }): ReactNode {
   const palette = usePalette();
   const [subject, badge] = DRAWINGS[name];
+  const scale = useWindowDimensions().height >= FULL_SIZE_MIN_WINDOW_HEIGHT ? 1 : REDUCED_SCALE;
   return (
-    <Svg aria-hidden width={160} height={138} viewBox="0 0 160 138">
+    <Svg aria-hidden width={160 * scale} height={138 * scale} viewBox="0 0 160 138">
       <Circle cx={80} cy={62} r={58} fill={palette.actionTint} />
       <Ellipse cx={80} cy={128} rx={60} ry={6} fill={palette.cardBorder} />
       <G strokeLinecap="round" strokeLinejoin="round" fill="none">

@@ -17,8 +17,10 @@ export function ChangeList({ changes }: { changes: FieldChange[] }) {
         <Text color="secondary" style={{ textDecorationLine: 'line-through' }}>
           {from}
         </Text>
-        <Icon name="arrow-forward" size={14} color="secondary" />
-        <Text variant="bodyStrong">{to}</Text>
+        <Row align="flex-start" style={{ flexShrink: 1 }}>
+          <Icon name="arrow-right-alt" size={20} color="secondary" />
+          <Text variant="bodyStrong">{to}</Text>
+        </Row>
       </Row>
     </Column>
   ));

@@ -47,15 +47,16 @@ export function Divider() {
 const MAX_INLINE_VALUE_LENGTH = 60;
 
 /** A label with its value opposite. A long value goes below the label. */
-export function FactRow({ label, value }: { label: string; value: string }) {
+export function FactRow({ label, value, isCode }: { label: string; value: string; isCode?: boolean }) {
   const styles = useStyles();
   const isInline = value.length <= MAX_INLINE_VALUE_LENGTH && !value.includes('\n');
+  const textVariant = isInline ? 'bodyStrong' : 'body';
   return (
     <View accessible style={isInline && styles.factRow}>
       <Text variant="detail" color="secondary" style={styles.factLabel}>
         {label}
       </Text>
-      <Text variant="bodyStrong" grow={isInline} align={isInline ? 'right' : undefined}>
+      <Text variant={isCode ? 'code' : textVariant} grow={isInline} align={isInline ? 'right' : undefined}>
         {value}
       </Text>
     </View>

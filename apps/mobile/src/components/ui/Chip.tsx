@@ -58,6 +58,7 @@ const useStyles = createStyleHook((palette) => ({
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: SPACE.sm,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: palette.cardBorder,

@@ -51,16 +51,21 @@ export function TabHeader({ title, accessory, children }: HeaderProps) {
 }
 
 interface StackHeaderProps extends HeaderProps {
+  /** A reference, shown monospaced after `title`. */
+  titleCode?: string;
   /** An ICAO code, shown in amber before `subtitle`. */
   code?: string;
   subtitle?: string;
+  maxSubtitleLines?: number;
   hasBackButton?: boolean;
 }
 
 export function StackHeader({
   title,
+  titleCode,
   code,
   subtitle,
+  maxSubtitleLines = 2,
   accessory,
   children,
   hasBackButton = true,
@@ -87,9 +92,22 @@ export function StackHeader({
             maxFontSizeMultiplier={1.4}
           >
             {title}
+            {titleCode !== undefined && (
+              <>
+                {' '}
+                <Text variant="codeMedium" color="onHeader">
+                  {titleCode}
+                </Text>
+              </>
+            )}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="detail" color="onHeaderSecondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="detail"
+              color="onHeaderSecondary"
+              numberOfLines={maxSubtitleLines}
+              maxFontSizeMultiplier={1.4}
+            >
               {code !== undefined && (
                 <Text variant="codeSmall" color="onHeaderAccent">
                   {code}

@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, children, isCentered }: SheetProps) {
       >
         <View onAccessibilityEscape={onClose} style={[styles.panel, isFloating && styles.floatingPanel]}>
           <Row style={styles.titleRow}>
-            <Text role="heading" variant="header" grow>
+            <Text role="heading" variant="header" grow style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -119,5 +119,6 @@ const useStyles = createStyleHook((palette) => ({
   },
   floatingPanel: { alignSelf: 'center', width: '100%', maxWidth: 460, borderRadius: RADIUS.sheet },
   titleRow: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },
+  title: { paddingVertical: SPACE.sm },
   body: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 }));

@@ -36,12 +36,12 @@ export function ToastHost() {
   return (
     <View style={[styles.frame, { bottom: bottom + FOOTER_CLEARANCE }]}>
       <Row role="status" gap="lg" style={styles.toast}>
-        <Text color="page" style={styles.text}>
+        <Text color="onHeader" style={styles.text}>
           {text}
         </Text>
         {action && (
           <Touchable onPress={runToastAction} style={styles.action}>
-            <Text variant="bodyStrong" color="page" style={styles.actionLabel}>
+            <Text variant="bodyStrong" color="onHeader" style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -63,7 +63,10 @@ const useStyles = createStyleHook((palette) => ({
     maxWidth: '100%',
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
-    backgroundColor: palette.text,
+    borderWidth: 1,
+    borderColor: palette.fieldBorder,
+    // Navy in both themes, because a white toast glares in a dark cockpit.
+    backgroundColor: palette.brandTile,
     boxShadow: `0 4px 16px ${palette.shadow}`,
     pointerEvents: 'box-none',
   },

@@ -1,5 +1,6 @@
 /** A new pre-arrival request: from the profile, a draft, or an earlier trip. */
 import type { Profile } from '@planeside/domain/profile';
+import { joinParts } from '@planeside/domain/requestText';
 import type { StationDetail } from '@planeside/domain/station';
 import { formatTimestamp } from '@planeside/domain/time';
 import { useState } from 'react';
@@ -88,6 +89,8 @@ function NewRequest({ navigation, route: { params }, station, profile }: NewRequ
           title={t('station.preArrival')}
           code={station.icao}
           subtitle={station.name}
+          // A second line would shift the form when the draft indicator appears.
+          maxSubtitleLines={1}
           accessory={<DraftIndicator status={draftStatus} />}
         />
       }
@@ -104,7 +107,10 @@ function NewRequest({ navigation, route: { params }, station, profile }: NewRequ
             icon="edit-note"
             tone="info"
             title={t('prearrival.draft.continue')}
-            detail={t('trips.draftEdited', { time: formatTimestamp(earlierDraft.updatedAt, getServerNow()) })}
+            detail={joinParts(
+              earlierDraft.values.tailNumber,
+              t('trips.draftEdited', { time: formatTimestamp(earlierDraft.updatedAt, getServerNow()) }),
+            )}
             onPress={() =>
               navigation.replace('PreArrival', { stationId: station.id, draftId: earlierDraft.id })
             }

@@ -30,21 +30,27 @@ function LoyaltyFields({ kind }: { kind: 'hotel' | 'car' }) {
 
   return (
     <>
+      {programs.length > 1 && (
+        <FieldFrame label={t(`prearrival.loyalty.${kind}.program`)}>
+          <ChoiceChips
+            label={t(`prearrival.loyalty.${kind}.program`)}
+            options={programs.map(({ id, programName }) => ({ value: id, label: programName }))}
+            value={idField.value}
+            onChange={selectProgram}
+          />
+        </FieldFrame>
+      )}
       <FormTextField
         control={control}
         name={`${kind}LoyaltyNumber`}
         label={t(`prearrival.loyalty.${kind}.number`)}
-        hint={joinParts(program?.programName, program?.preference, t(`prearrival.loyalty.${kind}.hint`))}
+        hint={joinParts(
+          programs.length === 1 && program?.programName,
+          program?.preference,
+          t(`prearrival.loyalty.${kind}.hint`),
+        )}
         isCode
       />
-      {programs.length > 1 && (
-        <ChoiceChips
-          label={t(`prearrival.loyalty.${kind}.program`)}
-          options={programs.map(({ id, programName }) => ({ value: id, label: programName }))}
-          value={idField.value}
-          onChange={selectProgram}
-        />
-      )}
     </>
   );
 }

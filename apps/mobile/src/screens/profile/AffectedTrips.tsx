@@ -9,7 +9,8 @@ import { Column } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useNetwork } from '../../hooks/useNetwork';
 
-const MAX_LISTED_TRIPS = 10;
+// Few, because the dialog's buttons come after the list.
+const MAX_LISTED_TRIPS = 4;
 
 /** Renders nothing without trips. */
 export function AffectedTrips({ warning, trips }: { warning: string; trips: Trip[] }) {

@@ -5,6 +5,7 @@ import { formatStationTime, formatZulu } from '@planeside/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { Button, IconButton } from '../../components/ui/Button';
 import { StackHeader } from '../../components/ui/Header';
@@ -12,17 +13,21 @@ import { Notice } from '../../components/ui/Notice';
 import { useFavorites } from '../../hooks/useFavorites';
 import { useNow } from '../../hooks/useNow';
 
+// In a narrower window, the IATA code would wrap the times onto a second line.
+const MIN_WIDTH_FOR_IATA = 360;
+
 function StationHeader({ station }: { station: StationDetail }) {
   const { t } = useTranslation();
   const now = useNow();
   const { favoriteIds, setFavorite } = useFavorites();
   const isFavorite = favoriteIds.has(station.id);
   const time = formatStationTime(now, station.timezone);
+  const iata = useWindowDimensions().width >= MIN_WIDTH_FOR_IATA ? station.iata : null;
   return (
     <StackHeader
       title={station.name}
       code={station.icao}
-      subtitle={joinParts(station.iata, time && t('station.localTime', { time }), formatZulu(now))}
+      subtitle={joinParts(iata, time && t('station.localTime', { time }), formatZulu(now))}
       accessory={
         <IconButton
           variant="header"
