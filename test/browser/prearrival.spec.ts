@@ -109,6 +109,18 @@ test('a double tap on Submit files once and still shows the outcome', async ({ a
   expect(await user.listTrips()).toHaveLength(1);
 });
 
+test('"Next leg" on Confirmation starts from that station, also offline', async ({ app }) => {
+  await app.signInAsNewUser(PILOT_PROFILE);
+  await completeForm(app, 'KTEB');
+  await app.goOffline();
+  await app.pressButton('Submit');
+
+  await app.pressButton('Next leg');
+  await app.openStation('EHAM');
+
+  await expect(app.getField('Origin ICAO')).toHaveValue('KTEB');
+});
+
 test('a mailed copy of an unsent request quotes the reference that the trip later has', async ({
   app,
   page,

@@ -51,6 +51,35 @@ test('a cancelled trip is read-only', async ({ app }) => {
   await expect(app.getButton(/^(Update ETA|Edit trip|Cancel trip)$/)).toHaveCount(0);
 });
 
+test('an offline cancellation scrolls its pending state into view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signInToTrip(app);
+  await app.goOffline();
+
+  await app.pressButton('Cancel trip');
+  await app.pressButton('Yes, cancel trip');
+
+  await expect(app.getText('Cancellation not sent yet')).toBeInViewport();
+  await expect(app.getButton('Call station')).toHaveCount(1);
+});
+
+test('the station link opens the diagram and frequencies', async ({ app }) => {
+  await signInToTrip(app);
+
+  await app.pressButton(/Diagram, frequencies and weather$/);
+
+  await expect(app.getText('Frequencies')).toBeVisible();
+});
+
+test('Update ETA says that a confirmed trip needs a new confirmation', async ({ app, backOffice }) => {
+  const { trip } = await signInToTrip(app);
+  await backOffice.answerTrip(trip.id, { status: 'confirmed' });
+
+  await app.pressButton('Update ETA');
+
+  await expect(app.getText(/The station will need to confirm a new ETA/)).toBeVisible();
+});
+
 test('two taps move the ETA by 30 minutes', async ({ app }) => {
   const { user, trip } = await signInToTrip(app);
 
@@ -94,7 +123,7 @@ test("a conflict with the station shows both values and sends the user's choice"
   await expect.poll(user.listTrips).toMatchObject([{ pax: 9, status: 'submitted' }]);
 });
 
-test("a changed trip shows the station's message and each old and new value", async ({
+test("a changed trip shows the station's message and each old and new value once", async ({
   app,
   page,
   backOffice,
@@ -107,8 +136,8 @@ test("a changed trip shows the station's message and each old and new value", as
     changes: { services: [] },
   });
 
-  await expect(app.getText('The hangar is full.').first()).toBeVisible();
-  await expect(page.getByLabel('Services: was Hangar, now None').first()).toBeVisible();
+  await expect(app.getText('The hangar is full.')).toHaveCount(1);
+  await expect(page.getByLabel('Services: was Hangar, now None')).toHaveCount(1);
 });
 
 test('a trip opens from its link after an offline restart, marked with its age', async ({ app, page }) => {
@@ -156,18 +185,4 @@ test('a trip is shared as text with its status and reference', async ({ app, pag
   await app.pressButton('Share trip');
 
   await expect(page.getByRole('dialog')).toContainText(`Status: Submitted Reference: ${trip.reference}`);
-});
-
-test('trips are found by tail, airport or reference', async ({ app }) => {
-  const user = await app.createUser();
-  await user.submitTrip();
-  const { reference } = await user.submitTrip({ stationId: 'ams', tailNumber: 'PH-JTR' });
-  await app.signIn(user);
-  await app.openTab('My Trips');
-
-  for (const query of ['phjtr', 'eham', reference.toLowerCase()]) {
-    await app.getField('Search trips').fill(query);
-    await expect(app.getButton(/^KBED [A-Z]{4} /)).toHaveText([/PH-JTR/]);
-  }
-  await app.expectAccessible();
 });

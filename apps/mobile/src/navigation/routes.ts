@@ -3,11 +3,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export const TRIP_LISTS = ['upcoming', 'past', 'drafts'] as const;
+export type TripListName = (typeof TRIP_LISTS)[number];
 
 export type HomeTabParams = {
   Stations: undefined;
   Favorites: undefined;
-  Trips: { list?: (typeof TRIP_LISTS)[number] } | undefined;
+  /** A new `filedTripId` clears the search, which could hide that trip. */
+  Trips: { list?: TripListName; filedTripId?: string } | undefined;
   Inbox: undefined;
   Profile: undefined;
 };

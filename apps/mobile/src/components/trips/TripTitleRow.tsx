@@ -23,23 +23,26 @@ const STATUS_TONES: Record<TripStatus | 'draft' | 'pending' | 'refused', Tone> =
 interface RouteRowProps {
   originIcao: string;
   destinationIcao: string | undefined;
+  /** Shown after the route. */
+  stationName?: string;
   status: keyof typeof STATUS_TONES;
   isLarge?: boolean;
 }
 
 const UNKNOWN_ICAO = '····';
 
-export function RouteRow({ originIcao, destinationIcao, status, isLarge }: RouteRowProps) {
+export function RouteRow({ originIcao, destinationIcao, stationName, status, isLarge }: RouteRowProps) {
   const { t } = useTranslation();
   const variant = isLarge ? 'codeLarge' : 'codeMedium';
   return (
     <Row justify="space-between" wrap>
-      <Row>
+      <Row style={{ flexShrink: 1 }}>
         <Text variant={variant}>{originIcao || UNKNOWN_ICAO}</Text>
         <View style={{ transform: [{ rotate: '90deg' }] }}>
           <Icon name="flight" color="secondary" />
         </View>
         <Text variant={variant}>{destinationIcao ?? UNKNOWN_ICAO}</Text>
+        {stationName !== undefined && <Text color="secondary">{stationName}</Text>}
       </Row>
       <StatusChip tone={STATUS_TONES[status]} label={t(`trips.status.${status}`)} />
     </Row>
@@ -49,7 +52,7 @@ export function RouteRow({ originIcao, destinationIcao, status, isLarge }: Route
 export function TripTitleRow({
   view,
   ...props
-}: { view: TripView } & Pick<RouteRowProps, 'destinationIcao' | 'isLarge'>) {
+}: { view: TripView } & Pick<RouteRowProps, 'destinationIcao' | 'stationName' | 'isLarge'>) {
   const { trip, delivery } = view;
   const deliveryStatus = delivery?.refusal ? 'refused' : 'pending';
   return (

@@ -2,7 +2,7 @@
 export const prearrival = {
   chooseStation: 'Choose a station',
   chooseStationDetail: 'Where are you arriving?',
-  editTitle: 'Edit {{reference}}',
+  editTitle: 'Edit',
   draft: { saved: 'Draft saved', failed: 'Draft not saved', continue: 'Continue your earlier draft' },
   aircraft: 'Aircraft',
   tailNumber: 'Tail number',

@@ -42,7 +42,7 @@ function useOutcome(delivery: Delivery | null): keyof typeof OUTCOMES {
 
 function Confirmation({ view, station }: LoadedTrip) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootScreenProps<'Confirmation'>['navigation']>();
   const playHaptic = useHaptics();
   const { trip, delivery } = view;
   const outcome = useOutcome(delivery);
@@ -69,7 +69,11 @@ function Confirmation({ view, station }: LoadedTrip) {
           label={t('prearrival.goToTrips')}
           disabled={!canLeave}
           onPress={() =>
-            navigation.navigate('Home', { screen: 'Trips', params: { list: 'upcoming' } }, { pop: true })
+            navigation.navigate(
+              'Home',
+              { screen: 'Trips', params: { list: 'upcoming', filedTripId: trip.id } },
+              { pop: true },
+            )
           }
         />
       }
@@ -85,7 +89,7 @@ function Confirmation({ view, station }: LoadedTrip) {
         <Card>
           <TripTitleRow view={view} destinationIcao={station.icao} />
           <Divider />
-          <FactRow label={t('trips.reference')} value={trip.reference} />
+          <FactRow label={t('trips.reference')} value={trip.reference} isCode />
           <FactRow label={t('trips.eta')} value={formatDayZulu(trip.etaUtc)} />
           {wallClock && (
             <FactRow
@@ -97,6 +101,14 @@ function Confirmation({ view, station }: LoadedTrip) {
           <FactRow label={t('prearrival.fuel')} value={formatFuel(trip)} />
         </Card>
         <ContactButtons station={station} tripView={view} />
+        {outcome !== 'refused' && (
+          <Button
+            variant="tint"
+            icon="flight-takeoff"
+            label={t('trips.nextLeg')}
+            onPress={() => navigation.replace('ChooseStation', { previousLegId: trip.id })}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

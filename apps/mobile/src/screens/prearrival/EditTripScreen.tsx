@@ -41,7 +41,8 @@ function TripEditor({ view, station }: LoadedTrip) {
       tripId={trip.id}
       header={
         <StackHeader
-          title={t('prearrival.editTitle', { reference: trip.reference })}
+          title={t('prearrival.editTitle')}
+          titleCode={trip.reference}
           code={station.icao}
           subtitle={station.name}
         />

@@ -68,6 +68,7 @@ export function SummaryCard({ view, station }: LoadedTrip) {
   const { trip, delivery } = view;
   const remainingMs = toEpochMs(trip.etaUtc) - useNow();
   const stationTime = formatStationTime(trip.etaUtc, station.timezone);
+  // While a cancellation is pending, DeliveryCard has the contact buttons.
   const isCancelling = delivery?.subject === 'cancellation' && !delivery.refusal;
   // "3 h 8 min" becomes "3h 8m", which fits a third of a phone's width.
   const countdown = formatDuration(Math.abs(remainingMs)).replace(/ ([dhm])\w*/g, '$1');
@@ -85,11 +86,8 @@ export function SummaryCard({ view, station }: LoadedTrip) {
           <TimeFact label={t(remainingMs >= 0 ? 'trips.arrivesIn' : 'trips.pastEta')} value={countdown} />
         )}
       </Row>
-      {isTripOpen(trip) && !isCancelling ? (
-        <TripActions view={view} station={station} />
-      ) : (
-        <ContactButtons station={station} tripView={view} />
-      )}
+      {isTripOpen(trip) && !isCancelling && <TripActions view={view} station={station} />}
+      {!isTripOpen(trip) && !isCancelling && <ContactButtons station={station} tripView={view} />}
     </Card>
   );
 }

@@ -12,13 +12,19 @@ import { useNow } from '../../hooks/useNow';
 import { createStyleHook } from '../../hooks/useTheme';
 import { SPACE } from '../../theme/metrics';
 import { EVENT_APPEARANCE } from './eventAppearance';
+import { findLatestStationChange } from './stationChange';
 
 export function TimelineCard({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const flightEntries = trip.flightEvents.map((event) => ({ ...event, message: event.note, changes: [] }));
-  const entries = [...trip.timeline, ...flightEntries].sort(
+  // The latest station change has a card of its own above, with its message and values.
+  const stationChange = findLatestStationChange(trip);
+  const statusEntries = trip.timeline.map((entry) =>
+    entry === stationChange ? { ...entry, message: null, changes: [] } : entry,
+  );
+  const entries = [...statusEntries, ...flightEntries].sort(
     (left, right) => Date.parse(right.time) - Date.parse(left.time),
   );
   if (entries.length === 0) return null;

@@ -9,10 +9,12 @@ import { TouchableCard } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStation } from '../../hooks/useNetwork';
 import type { TripView } from '../../services/outbox/tripViews';
 import { SPACE } from '../../theme/metrics';
 import { EVENT_APPEARANCE } from './eventAppearance';
+import { findLatestStationChange } from './stationChange';
 
 function LatestNews({ trip, delivery }: TripView) {
   const { t } = useTranslation();
@@ -21,14 +23,14 @@ function LatestNews({ trip, delivery }: TripView) {
   if (delivery)
     return <Notice tone="caution" icon="schedule-send" text={t(`delivery.pending.${delivery.subject}`)} />;
 
-  const lastEntry = trip.timeline.at(-1);
-  if (lastEntry?.kind === 'changed') {
-    const changedLabels = describeChanges(lastEntry.changes).map((change) => change.label);
+  const stationChange = findLatestStationChange(trip);
+  if (stationChange) {
+    const changedLabels = describeChanges(stationChange.changes).map((change) => change.label);
     const summary =
       changedLabels.length > 0
         ? t('trips.changedFields', { fields: changedLabels.join(', ') })
         : t('trips.events.changed');
-    return <Notice {...EVENT_APPEARANCE.changed} numberOfLines={2} text={lastEntry.message ?? summary} />;
+    return <Notice {...EVENT_APPEARANCE.changed} numberOfLines={2} text={stationChange.message ?? summary} />;
   }
 
   const event = trip.flightEvents.at(-1);
@@ -44,12 +46,17 @@ function LatestNews({ trip, delivery }: TripView) {
 export function TripCard({ view }: { view: TripView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isWide } = useLayoutSize();
   const { trip } = view;
   const { data: station } = useStation(trip.stationId);
   const stationTime = station && formatStationTime(trip.etaUtc, station.timezone);
   return (
     <TouchableCard onPress={() => navigation.navigate('Trip', { tripId: trip.id })} style={{ gap: SPACE.sm }}>
-      <TripTitleRow view={view} destinationIcao={station?.icao} />
+      <TripTitleRow
+        view={view}
+        destinationIcao={station?.icao}
+        stationName={isWide ? station?.name : undefined}
+      />
       <Row justify="space-between">
         <Text variant="detail" color="secondary">
           <Text variant="code">{formatZulu(trip.etaUtc)}</Text>

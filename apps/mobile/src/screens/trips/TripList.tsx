@@ -3,7 +3,6 @@ import { groupBy } from '@planeside/domain/groupBy';
 import { formatDay, formatIsoDate } from '@planeside/domain/time';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/ui/CardList';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useNow } from '../../hooks/useNow';
 import type { TripView } from '../../services/outbox/tripViews';
 import { TripCard } from './TripCard';
@@ -19,7 +18,6 @@ const renderTrip = (view: TripView) => <TripCard view={view} />;
 
 export function TripList({ views, ...listProps }: TripListProps) {
   const { t } = useTranslation();
-  const { isWide } = useLayoutSize();
   const today = formatIsoDate(useNow());
 
   function formatDayTitle(date: string): string {
@@ -32,13 +30,5 @@ export function TripList({ views, ...listProps }: TripListProps) {
     title: formatDayTitle(date),
     items,
   }));
-  return (
-    <CardList
-      {...listProps}
-      sections={sections}
-      getKey={getTripKey}
-      renderItem={renderTrip}
-      columnCount={isWide ? 2 : 1}
-    />
-  );
+  return <CardList {...listProps} sections={sections} getKey={getTripKey} renderItem={renderTrip} />;
 }

@@ -3,7 +3,9 @@ import { describeRequest, joinParts } from '@planeside/domain/requestText';
 import type { Trip } from '@planeside/domain/trip';
 import { formatTripText } from '@planeside/domain/tripText';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { AsOfNotice } from '../../components/FetchStatus';
 import { Screen } from '../../components/Screen';
 import { ChangeList } from '../../components/trips/ChangeList';
@@ -15,6 +17,7 @@ import { StackHeader } from '../../components/ui/Header';
 import { ListRow } from '../../components/ui/ListRow';
 import { CardColumns, ScrollBody } from '../../components/ui/ScrollBody';
 import { Row } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
 import { ArrivalForecastCard } from '../../components/weather/ArrivalForecastCard';
 import { usePalette } from '../../hooks/useTheme';
 import { useAction } from '../../hooks/useAction';
@@ -23,17 +26,19 @@ import { useTripSync, useUpcomingTripsSync } from '../../hooks/useTrips';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showStationContacts } from '../../stores/contactSheet';
 import { CancelSection } from './CancelSection';
+import { findLatestStationChange } from './stationChange';
 import { SummaryCard } from './SummaryCard';
 import { TimelineCard } from './TimelineCard';
 
 function StationChangeCard({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const entry = trip.timeline.at(-1);
-  if (entry?.kind !== 'changed') return null;
+  const entry = findLatestStationChange(trip);
+  if (!entry) return null;
   return (
     <Card style={{ borderColor: palette.accent }}>
-      <ListRow icon="swap-horiz" tone="caution" title={t('trips.stationChanged')} detail={entry.message} />
+      <ListRow icon="swap-horiz" tone="caution" title={t('trips.stationChanged')} />
+      {entry.message !== null && <Text selectable>{entry.message}</Text>}
       <ChangeList changes={entry.changes} />
     </Card>
   );
@@ -54,7 +59,8 @@ function TripHeader({ view: { trip, delivery }, station }: LoadedTrip) {
 
   return (
     <StackHeader
-      title={t('trips.title', { reference: trip.reference })}
+      title={t('trips.trip')}
+      titleCode={trip.reference}
       subtitle={joinParts(trip.tailNumber, trip.aircraftType)}
       accessory={
         <IconButton
@@ -77,9 +83,16 @@ function TripDetail(props: LoadedTrip) {
   // TripLoader makes the first fetch. A refresh needs it too, since `sync` leaves out past trips.
   const tripSync = useTripSync(trip.id, { enabled: false });
 
+  // The Cancel button is at the bottom of the screen, and its outcome is at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  const hasCancellation = trip.status === 'cancelled' || view.delivery?.subject === 'cancellation';
+  useEffect(() => {
+    if (hasCancellation) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasCancellation]);
+
   return (
     <Screen header={<TripHeader {...props} />}>
-      <ScrollBody onRefresh={() => Promise.all([sync.refetch(), tripSync.refetch()])}>
+      <ScrollBody ref={scrollRef} onRefresh={() => Promise.all([sync.refetch(), tripSync.refetch()])}>
         {view.delivery?.subject !== 'request' && <AsOfNotice state={sync} />}
         <CardColumns
           first={
@@ -103,7 +116,7 @@ function TripDetail(props: LoadedTrip) {
                   icon="flight-land"
                   title={station.name}
                   detail={t('trips.stationLink')}
-                  onPress={() => navigation.navigate('Station', { stationId: station.id })}
+                  onPress={() => navigation.navigate('Station', { stationId: station.id, screen: 'Airport' })}
                 />
                 <Divider />
                 <ListRow

@@ -17,9 +17,10 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { useGutters } from '../../hooks/useGutters';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { UPCOMING_TRIPS_KEY, usePastTripsSync, useUpcomingTripsSync } from '../../hooks/useTrips';
-import { TRIP_LISTS, type HomeTabParams } from '../../navigation/routes';
+import { TRIP_LISTS, type HomeTabParams, type TripListName } from '../../navigation/routes';
 import { PAGE_MAX_WIDTH, SPACE } from '../../theme/metrics';
 import { DraftList } from './DraftList';
+import { NoTripMatch } from './NoTripMatch';
 import { TripList } from './TripList';
 import { useTripSearch } from './useTripSearch';
 
@@ -32,29 +33,37 @@ export function TripsScreen({
   const gutters = useGutters();
   const list = TRIP_LISTS.find((name) => name === route.params?.list) ?? 'upcoming';
   const [query, setQuery] = useState('');
+  const [filedTripId, setFiledTripId] = useState(route.params?.filedTripId);
+  if (route.params?.filedTripId !== filedTripId) {
+    setFiledTripId(route.params?.filedTripId);
+    setQuery('');
+  }
+
   const matches = useTripSearch(query);
+  const matchingList = TRIP_LISTS.find((name) => matches[name].length > 0);
+  const isSearchingPast = query !== '' && (list === 'past' || !matchingList);
   const upcomingSync = useUpcomingTripsSync();
-  const pastSync = usePastTripsSync({ enabled: list === 'past' });
+  const pastSync = usePastTripsSync({ enabled: list === 'past' || isSearchingPast });
   useRefetchOnFocus(UPCOMING_TRIPS_KEY);
 
   // A search covers every past trip, not only the pages loaded so far.
   useEffect(() => {
-    if (list === 'past' && query !== '') pastSync.loadMore();
+    if (isSearchingPast) pastSync.loadMore();
   });
 
   const startPreArrival = () => navigation.navigate('ChooseStation');
+  const selectList = (name: TripListName) => tabNavigation.setParams({ list: name });
 
   function renderEmptyList() {
     if (list === 'upcoming' && !upcomingSync.data) return <MissingData state={upcomingSync} />;
     if (list === 'past' && !pastSync.isComplete) return <MissingData state={pastSync} />;
     if (query !== '') {
-      const action = { label: t('trips.showAll'), variant: 'tint' as const, onPress: () => setQuery('') };
       return (
-        <StateMessage
-          drawing="search"
-          title={t('trips.noMatchTitle')}
-          text={t('trips.noMatchText')}
-          action={action}
+        <NoTripMatch
+          list={list}
+          matchingList={matchingList}
+          onSelectList={selectList}
+          onClearSearch={() => setQuery('')}
         />
       );
     }
@@ -112,7 +121,7 @@ export function TripsScreen({
           label={t('common.tabs.Trips')}
           options={listOptions}
           value={list}
-          onChange={(value) => tabNavigation.setParams({ list: value })}
+          onChange={selectList}
         />
         {list !== 'drafts' && <AsOfNotice state={upcomingSync} />}
       </Column>
@@ -127,6 +136,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: PAGE_MAX_WIDTH,
     paddingTop: SPACE.md,
-    paddingBottom: SPACE.xs,
+    paddingBottom: SPACE.sm,
   },
 });

@@ -46,6 +46,7 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
   // For a flight that is already late, the presets count from now.
   const presetBaseMs = Math.max(toEpochMs(trip.etaUtc), Math.ceil(useNow() / MINUTE_MS) * MINUTE_MS);
   const typedEta = parseUtcInstant(date, time, trip.etaUtc);
+  const isConfirmed = view.trip.status === 'confirmed' && !view.delivery;
 
   async function queueEta(etaUtc: string): Promise<void> {
     const changes = diffRequest(trip, { etaUtc });
@@ -72,7 +73,9 @@ export function UpdateEtaSheet({ view, station, onClose }: LoadedTrip & { onClos
 
   return (
     <Sheet title={t('trips.updateEta')} onClose={onClose}>
-      <Text color="secondary">{t('trips.currentEta', { eta: formatDayZulu(trip.etaUtc) })}</Text>
+      <Text color="secondary">
+        {t(isConfirmed ? 'trips.confirmedEta' : 'trips.currentEta', { eta: formatDayZulu(trip.etaUtc) })}
+      </Text>
       <Pair>
         {DELAYS_IN_MINUTES.map((minutes) => {
           const etaUtc = new Date(presetBaseMs + minutes * MINUTE_MS).toISOString();
