@@ -1,4 +1,4 @@
-/** The outbox through the real HTTP client, against the real server and against impostors. */
+/** The outbox through the real HTTP client, against the real server and against proxies and captive portals. */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { SERVER_TIME_HEADER } from '@planeside/domain/api';
@@ -26,11 +26,11 @@ async function startApp(baseUrl, user = { id: 'user', token: 'token' }) {
 }
 
 /** Submits to a server that gives every request the same response, and waits for the attempt to fail. */
-async function submitToImpostor(status, headers, body) {
-  const impostor = createServer((_request, response) => response.writeHead(status, headers).end(body));
-  await once(impostor.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void impostor.close());
-  const app = await startApp(`http://127.0.0.1:${impostor.address().port}`);
+async function submitToStubServer(status, headers, body) {
+  const stubServer = createServer((_request, response) => response.writeHead(status, headers).end(body));
+  await once(stubServer.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void stubServer.close());
+  const app = await startApp(`http://127.0.0.1:${stubServer.address().port}`);
   const tripId = await app.submitTrip();
   await expect.poll(() => app.errors).not.toEqual([]);
   return { app, delivery: app.getView(tripId).delivery };
@@ -46,20 +46,20 @@ it.each([
   ["a proxy's 404", 404, HTML, 'Not found'],
   ['a response that was cut short', 201, { [SERVER_TIME_HEADER]: '1' }, '{"id":"'],
 ])('stays pending and signed in after %s', async (_name, status, headers, body) => {
-  const { app, delivery } = await submitToImpostor(status, headers, body);
+  const { app, delivery } = await submitToStubServer(status, headers, body);
 
   expect(delivery).toMatchObject({ subject: 'request', refusal: undefined });
   expect(app.onUnauthorized).not.toHaveBeenCalled();
 });
 
 it("reads Retry-After from a proxy's 503", async () => {
-  const { app } = await submitToImpostor(503, { 'retry-after': '120' }, 'Busy');
+  const { app } = await submitToStubServer(503, { 'retry-after': '120' }, 'Busy');
   expect(app.errors[0].retryAfterSeconds).toBe(120);
 });
 
 it("measures a Retry-After date by the sender's clock, not the device's", async () => {
   const headers = { date: 'Thu, 01 Jan 2099 12:00:00 GMT', 'retry-after': 'Thu, 01 Jan 2099 12:02:00 GMT' };
-  const { app } = await submitToImpostor(503, headers, 'Busy');
+  const { app } = await submitToStubServer(503, headers, 'Busy');
   expect(app.errors[0].retryAfterSeconds).toBe(120);
 });
 

@@ -20,7 +20,7 @@ async function redrawDiagrams(database: Database): Promise<void> {
 export function registerNetworkCommands(program: Command): void {
   program
     .command('import <path>')
-    .description('load the network from a folder of CSV files or one .xlsx workbook')
+    .description('load the network from a directory of CSV files or one .xlsx workbook')
     .option('--dry-run', 'print the changes and write nothing')
     .option('--retire', 'retire the stations that the files leave out')
     .action((inputPath: string, options: ImportOptions) =>
@@ -34,7 +34,7 @@ export function registerNetworkCommands(program: Command): void {
     );
 
   program
-    .command('export <folder>')
+    .command('export <directory>')
     .description('write the network as the CSV files that import reads')
     .action((outputDirectory: string) =>
       withDatabase(async (database) => {

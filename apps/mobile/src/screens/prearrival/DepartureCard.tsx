@@ -1,4 +1,4 @@
-/** The form's optional departure, folded away until it is wanted. */
+/** The form's optional departure, collapsed until the user expands it. */
 import type { Station } from '@planeside/domain/station';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,21 +15,21 @@ const DEPARTURE_FIELDS = ['etdDate', 'etdTime', 'nextIcao'] as const;
 export function DepartureCard({ station }: { station: Station }) {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useRequestFormContext();
-  const [isUnfolded, setUnfolded] = useState(() => getValues(DEPARTURE_FIELDS).some((value) => value !== ''));
+  const [isExpanded, setExpanded] = useState(() => getValues(DEPARTURE_FIELDS).some((value) => value !== ''));
 
   function removeDeparture(): void {
     for (const name of DEPARTURE_FIELDS) setValue(name, '', { shouldDirty: true, shouldValidate: true });
-    setUnfolded(false);
+    setExpanded(false);
   }
 
-  if (!isUnfolded) {
+  if (!isExpanded) {
     return (
       <Card>
         <ListRow
           icon="flight-takeoff"
           title={t('prearrival.addDeparture')}
           detail={t('prearrival.addDepartureDetail')}
-          onPress={() => setUnfolded(true)}
+          onPress={() => setExpanded(true)}
         />
       </Card>
     );

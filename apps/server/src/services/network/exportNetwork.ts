@@ -56,7 +56,7 @@ async function writeTables(outputDirectory: string, activeStations: StationRow[]
   // An existing file may hold edits or extra columns that the database does not.
   for (const { filePath, content } of files) {
     if (existsSync(filePath) && (await readFile(filePath, 'utf8')) !== content) {
-      throw new OperatorError(`${filePath} already exists with other content. Export to a new folder.`);
+      throw new OperatorError(`${filePath} already exists with other content. Export to a new directory.`);
     }
   }
   await mkdir(outputDirectory, { recursive: true });

@@ -14,7 +14,7 @@ async function readAllSheets(inputPath: string, log: ProblemLog) {
   }
   if (!/\.xls[xm]$/i.test(inputPath)) {
     throw new OperatorError(
-      `Cannot import ${inputPath}. Give the folder that holds the CSV files, or one .xlsx workbook.`,
+      `Cannot import ${inputPath}. Give the directory that holds the CSV files, or one .xlsx workbook.`,
     );
   }
   const { readWorkbook } = await import('./workbook');
