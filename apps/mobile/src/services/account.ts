@@ -59,6 +59,7 @@ export async function openAccount({ platform, userId, token, api, getNow }: Acco
       );
     } else if (operation.kind === 'markRead') {
       await cache.updateData<InboxPage>(INBOX_KEY, (inbox) => markRead(inbox, operation.messageIds));
+      void cache.queryClient.invalidateQueries({ queryKey: [INBOX_KEY] });
     } else if (operation.kind === 'completeProfile') {
       await cache.queryClient.invalidateQueries({ queryKey: [PROFILE_KEY] });
     }

@@ -14,6 +14,8 @@ const MIGRATIONS = [
 ];
 
 export async function migrateLocalDatabase(database: SqlDatabase): Promise<void> {
+  // One disk sync for each commit instead of three, and still durable across a power loss.
+  await database.execAsync('pragma journal_mode = wal; pragma synchronous = full');
   const [row] = await database.getAllAsync<{ user_version: number }>('pragma user_version', []);
   for (let version = row?.user_version ?? 0; version < MIGRATIONS.length; version += 1) {
     await database.execAsync(`begin; ${MIGRATIONS[version]} pragma user_version = ${version + 1}; commit;`);

@@ -3,17 +3,34 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '../utils/serialQueue';
 import type { RecordTable } from './localDatabase';
 
+/** `undefined` removes the record, and returning `current` leaves it alone. */
+type Updater<Value> = (current: Value | undefined, key: string) => Value | undefined;
+
+interface Update<Value> {
+  keys: string[];
+  getNextValue: Updater<Value>;
+}
+
 export interface RecordStore<Value> {
   state: StoreApi<ReadonlyMap<string, Value>>;
   get(key: string): Value | undefined;
-  /**
-   * Replaces each key's record with the result of `getNextValue`: `undefined` removes the record, and
-   * the current value leaves it alone. Updates run one at a time, so none works from a stale value.
-   */
-  update(
-    keys: string[],
-    getNextValue: (current: Value | undefined, key: string) => Value | undefined,
-  ): Promise<void>;
+  /** Updates apply in call order. Those made during a write are committed together by the next one. */
+  update(keys: string[], getNextValue: Updater<Value>): Promise<void>;
+}
+
+function applyUpdates<Value>(
+  records: ReadonlyMap<string, Value>,
+  updates: Update<Value>[],
+): Map<string, Value> {
+  const nextRecords = new Map(records);
+  for (const { keys, getNextValue } of updates) {
+    for (const key of keys) {
+      const value = getNextValue(nextRecords.get(key), key);
+      if (value === undefined) nextRecords.delete(key);
+      else nextRecords.set(key, value);
+    }
+  }
+  return nextRecords;
 }
 
 /** Once `signal` is aborted, updates are dropped, so a late response cannot restore cleared data. */
@@ -26,30 +43,31 @@ export async function loadRecordStore<Value extends object>(
     () => new Map(rows.map(({ key, json }) => [key, JSON.parse(json) as Value])),
   );
   const runSerially = createSerialQueue();
+  const pendingUpdates: Update<Value>[] = [];
+  let nextCommit: Promise<void> | null = null;
+
+  async function commitPendingUpdates(): Promise<void> {
+    nextCommit = null;
+    const updates = pendingUpdates.splice(0);
+    if (signal?.aborted) return;
+
+    const records = state.getState();
+    const nextRecords = applyUpdates(records, updates);
+    const removedKeys = [...records.keys()].filter((key) => !nextRecords.has(key));
+    const writtenEntries = [...nextRecords].filter(([key, value]) => value !== records.get(key));
+    // The write comes last, so a rejected update has never left a new record on disk.
+    if (removedKeys.length > 0) await table.remove(removedKeys);
+    if (writtenEntries.length > 0) await table.write(Object.fromEntries(writtenEntries));
+    if (removedKeys.length + writtenEntries.length > 0) state.setState(nextRecords, true);
+  }
 
   return {
     state,
     get: (key) => state.getState().get(key),
-    update: (keys, getNextValue) =>
-      runSerially(async () => {
-        if (signal?.aborted) return;
-        const records = new Map(state.getState());
-        const writtenEntries: [string, Value][] = [];
-        const removedKeys: string[] = [];
-        for (const key of keys) {
-          const value = getNextValue(records.get(key), key);
-          if (value === records.get(key)) continue;
-          if (value === undefined) {
-            records.delete(key);
-            removedKeys.push(key);
-          } else {
-            records.set(key, value);
-            writtenEntries.push([key, value]);
-          }
-        }
-        if (writtenEntries.length > 0) await table.write(Object.fromEntries(writtenEntries));
-        if (removedKeys.length > 0) await table.remove(removedKeys);
-        if (writtenEntries.length + removedKeys.length > 0) state.setState(records, true);
-      }),
+    update(keys, getNextValue) {
+      pendingUpdates.push({ keys, getNextValue });
+      nextCommit ??= runSerially(commitPendingUpdates);
+      return nextCommit;
+    },
   };
 }

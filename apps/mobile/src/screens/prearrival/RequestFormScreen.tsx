@@ -1,8 +1,8 @@
 /** The pre-arrival form: one scrolling page of cards above a fixed button that leads to the first error. */
 import type { RequestContent } from '@planeside/domain/prearrival';
 import type { StationDetail } from '@planeside/domain/station';
-import { useRef, type ReactNode } from 'react';
-import { FormProvider, type FieldErrors } from 'react-hook-form';
+import { memo, useRef, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { View, type ScrollView } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
@@ -19,6 +19,7 @@ import { ArrivalCard } from './ArrivalCard';
 import { ContactDetailsCard } from './ContactDetailsCard';
 import { DepartureCard } from './DepartureCard';
 import { FuelCard } from './FuelCard';
+import { RequestFormContext } from './requestFormContext';
 import { ServicesCard } from './ServicesCard';
 import { TravelCard } from './TravelCard';
 import type { RequestForm } from './useRequestForm';
@@ -30,16 +31,16 @@ interface CardProps {
 
 /** In page order, each with its text inputs. */
 const CARDS: { Component: (props: CardProps) => ReactNode; fields: FormField[] }[] = [
-  { Component: AircraftCard, fields: ['tailNumber', 'aircraftType'] },
-  { Component: ArrivalCard, fields: ['etaTime', 'originIcao', 'crew', 'pax'] },
-  { Component: FuelCard, fields: ['fuelQty'] },
-  { Component: ServicesCard, fields: ['services', 'notes'] },
+  { Component: memo(AircraftCard), fields: ['tailNumber', 'aircraftType'] },
+  { Component: memo(ArrivalCard), fields: ['etaTime', 'originIcao', 'crew', 'pax'] },
+  { Component: memo(FuelCard), fields: ['fuelQty'] },
+  { Component: memo(ServicesCard), fields: ['services', 'notes'] },
   {
-    Component: TravelCard,
+    Component: memo(TravelCard),
     fields: ['rooms', 'hotelNights', 'hotelLoyaltyNumber', 'carLoyaltyNumber', 'catering'],
   },
-  { Component: DepartureCard, fields: ['etdTime', 'nextIcao'] },
-  { Component: ContactDetailsCard, fields: ['contactName', 'contactPhone', 'contactCompany'] },
+  { Component: memo(DepartureCard), fields: ['etdTime', 'nextIcao'] },
+  { Component: memo(ContactDetailsCard), fields: ['contactName', 'contactPhone', 'contactCompany'] },
 ];
 const FIRST_SCREEN_CARD_COUNT = 3;
 
@@ -102,7 +103,7 @@ export function RequestFormScreen({
   return (
     <Screen header={header} footer={submitButton}>
       <ScrollBody isNarrow ref={scrollRef}>
-        <FormProvider {...form}>
+        <RequestFormContext value={form}>
           <View ref={contentRef} collapsable={false} style={{ gap: SPACE.md }}>
             {children}
             {shownCards.map(({ Component }, index) => (
@@ -111,7 +112,7 @@ export function RequestFormScreen({
               </View>
             ))}
           </View>
-        </FormProvider>
+        </RequestFormContext>
       </ScrollBody>
     </Screen>
   );

@@ -1,10 +1,13 @@
-/** Gives the cards of the pre-arrival form their typed react-hook-form instance. */
-import type { RequestContent } from '@planeside/domain/prearrival';
-import { useFormContext } from 'react-hook-form';
-import type { RequestFormValues } from '../../services/requestForm/formValues';
+/** Gives the cards their form. Unlike `FormProvider`, it does not re-render them when the form's state changes. */
+import { createContext, use } from 'react';
+import type { RequestForm } from './useRequestForm';
 
-export function useRequestFormContext() {
-  return useFormContext<RequestFormValues, unknown, RequestContent>();
+export const RequestFormContext = createContext<RequestForm | null>(null);
+
+export function useRequestFormContext(): Omit<RequestForm, 'formState'> {
+  const form = use(RequestFormContext);
+  if (!form) throw new Error('useRequestFormContext was called outside RequestFormContext');
+  return form;
 }
 
 export function normalizeCode(text: string): string {

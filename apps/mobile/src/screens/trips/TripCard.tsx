@@ -3,6 +3,7 @@ import { describeChanges } from '@planeside/domain/requestText';
 import { formatStationTime, formatZulu } from '@planeside/domain/time';
 import { isTripOpen } from '@planeside/domain/tripRules';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TripTitleRow } from '../../components/trips/TripTitleRow';
 import { TouchableCard } from '../../components/ui/Card';
@@ -43,7 +44,7 @@ function LatestNews({ trip, delivery }: TripView) {
   );
 }
 
-export function TripCard({ view }: { view: TripView }) {
+export const TripCard = memo(function TripCard({ view }: { view: TripView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useLayoutSize();
@@ -69,4 +70,4 @@ export function TripCard({ view }: { view: TripView }) {
       <LatestNews {...view} />
     </TouchableCard>
   );
-}
+});

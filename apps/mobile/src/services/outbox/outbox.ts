@@ -35,7 +35,7 @@ export function createOutbox(context: DispatcherContext) {
     /** Does nothing for an id that is already queued or sent. */
     submitTrip: (request: QueuedRequest) =>
       enqueue(request.id, (queue) =>
-        isFiled(request.id) ? queue : [{ kind: 'submit', request, queuedAt: getNow() }],
+        queue.length > 0 || isFiled(request.id) ? queue : [{ kind: 'submit', request, queuedAt: getNow() }],
       ),
 
     amendTrip: (tripId: string, changes: FieldChange[]) =>

@@ -49,7 +49,7 @@ function getBaseTrip(userId: string, serverTrip: Trip | undefined, head: Operati
   return { ...buildTrip(head.request, userId, new Date(head.queuedAt)), timeline: [] };
 }
 
-export function getTripView(
+function buildTripView(
   userId: string,
   serverTrip: Trip | undefined,
   queue: Operation[] = [],
@@ -68,6 +68,24 @@ export function getTripView(
     trip: applyChanges(baseTrip, toRequestChanges(changes)),
     delivery: { subject, refusal, changes: unsentChanges, conflicts },
   };
+}
+
+// Trips and queues are immutable, so a view is rebuilt only when one of the two is replaced.
+const viewCache = new WeakMap<object, { serverTrip: Trip | undefined; view: TripView | undefined }>();
+
+export function getTripView(
+  userId: string,
+  serverTrip: Trip | undefined,
+  queue: Operation[] | undefined,
+): TripView | undefined {
+  const cacheKey = queue ?? serverTrip;
+  if (!cacheKey) return undefined;
+  const cached = viewCache.get(cacheKey);
+  if (cached && cached.serverTrip === serverTrip) return cached.view;
+
+  const view = buildTripView(userId, serverTrip, queue);
+  viewCache.set(cacheKey, { serverTrip, view });
+  return view;
 }
 
 export function listTripViews(
