@@ -150,6 +150,18 @@ test('a trip opens from its link after an offline restart, marked with its age',
   await expect(app.getText(/Shown as of/).first()).toBeVisible();
 });
 
+test('past trips that cannot be refreshed say so', async ({ app, page }) => {
+  await signInToTrip(app);
+  await app.pressButton('Cancel trip');
+  await app.pressButton('Yes, cancel trip');
+  await expect(app.getText('Cancelled')).toBeVisible();
+  await app.goOffline();
+
+  await page.goto('/trips?list=past');
+
+  await expect(app.getText(/past trips saved on this device/)).toBeVisible();
+});
+
 test('a link opened while signed out leads to its trip after sign-in', async ({ app, page }) => {
   const user = await app.createUser();
   const trip = await user.submitTrip();

@@ -11,6 +11,7 @@ export const trips = {
     past: { title: 'No past trips', text: 'Completed and cancelled trips are kept here.' },
     drafts: { title: 'No drafts', text: 'A form that you leave unfinished is saved here.' },
   },
+  pastNotCurrent: 'Not up to date. These are the past trips saved on this device.',
   noMatchTitle: {
     upcoming: 'No upcoming trips found',
     past: 'No past trips found',

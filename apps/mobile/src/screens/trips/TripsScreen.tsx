@@ -10,6 +10,7 @@ import { ChoiceChips } from '../../components/fields/ChoiceChips';
 import { Screen } from '../../components/Screen';
 import { IconButton } from '../../components/ui/Button';
 import { TabHeader } from '../../components/ui/Header';
+import { Notice } from '../../components/ui/Notice';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { Column } from '../../components/ui/Stack';
@@ -123,7 +124,10 @@ export function TripsScreen({
           value={list}
           onChange={selectList}
         />
-        {list !== 'drafts' && <AsOfNotice state={upcomingSync} />}
+        {list === 'upcoming' && <AsOfNotice state={upcomingSync} />}
+        {list === 'past' && pastSync.failure !== null && matches.past.length > 0 && (
+          <Notice tone="neutral" icon="history" text={t('trips.pastNotCurrent')} />
+        )}
       </Column>
       {renderList()}
     </Screen>

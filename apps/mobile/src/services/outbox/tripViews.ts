@@ -78,13 +78,13 @@ export function getTripView(
   serverTrip: Trip | undefined,
   queue: Operation[] | undefined,
 ): TripView | undefined {
-  const cacheKey = queue ?? serverTrip;
-  if (!cacheKey) return undefined;
-  const cached = viewCache.get(cacheKey);
+  const source = queue ?? serverTrip;
+  if (!source) return undefined;
+  const cached = viewCache.get(source);
   if (cached && cached.serverTrip === serverTrip) return cached.view;
 
   const view = buildTripView(userId, serverTrip, queue);
-  viewCache.set(cacheKey, { serverTrip, view });
+  viewCache.set(source, { serverTrip, view });
   return view;
 }
 
