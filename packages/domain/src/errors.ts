@@ -71,6 +71,10 @@ export class ConnectionError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
 export function createValidationError(fields: FieldErrors): ApiError {
   return new ApiError('validation_failed', 'Some details need correcting.', { fields });
 }

@@ -93,9 +93,14 @@ export function formatDate(instant: Instant): string {
   return `${formatDayMonth(instant)} ${new Date(instant).getUTCFullYear()}`;
 }
 
+/** `Sat 9 Jan, 02:30` */
+export function formatDayClock(instant: Instant): string {
+  return `${formatDay(instant)}, ${formatClock(instant)}`;
+}
+
 /** `Sat 9 Jan, 02:30Z` */
 export function formatDayZulu(instant: Instant): string {
-  return `${formatDay(instant)}, ${formatZulu(instant)}`;
+  return `${formatDayClock(instant)}Z`;
 }
 
 /** `02:30Z` on the UTC day of `now`, otherwise with its date: `9 Jan, 02:30Z` or `9 Jan 2026, 02:30Z`. */

@@ -1,7 +1,7 @@
 /** A trip's flight in words, for mail and shared text. */
 import { describeRequest, joinParts, type LabeledValue } from './requestText';
 import type { Station } from './station';
-import { formatClock, formatDate, formatDay, formatWeekday, formatZulu, toWallClock } from './time';
+import { formatDate, formatDayClock, formatWeekday, formatZulu, toWallClock } from './time';
 import type { Trip } from './trip';
 
 type Flight = Pick<Trip, 'reference' | 'tailNumber' | 'aircraftType' | 'originIcao' | 'etaUtc'>;
@@ -16,9 +16,7 @@ export function describeFlight(flight: Flight, station: Destination): LabeledVal
     { label: 'Aircraft', value: joinParts(flight.tailNumber, flight.aircraftType) },
     { label: 'From', value: flight.originIcao },
     { label: 'ETA', value: `${formatWeekday(etaUtc)} ${formatDate(etaUtc)}, ${formatZulu(etaUtc)}` },
-    ...(wallClock
-      ? [{ label: 'Station time', value: `${formatDay(wallClock)}, ${formatClock(wallClock)}` }]
-      : []),
+    ...(wallClock ? [{ label: 'Station time', value: formatDayClock(wallClock) }] : []),
   ];
 }
 

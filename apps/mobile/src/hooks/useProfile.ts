@@ -1,5 +1,5 @@
 /** The signed-in user's profile. */
-import { ApiError } from '@planeside/domain/errors';
+import { hasErrorCode } from '@planeside/domain/errors';
 import type { Profile, ProfileUpdate } from '@planeside/domain/profile';
 import { SECOND_MS } from '@planeside/domain/time';
 import {
@@ -44,7 +44,7 @@ export function useProfile() {
     try {
       return await mergeAndSave(profile.data ?? (await api.fetchProfile()));
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'version_conflict')) throw error;
+      if (!hasErrorCode(error, 'version_conflict')) throw error;
       return mergeAndSave(await storeProfile(await api.fetchProfile()));
     }
   }

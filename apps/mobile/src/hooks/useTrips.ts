@@ -82,7 +82,7 @@ export function useTripView(tripId: string): TripView | undefined {
   const { userId, trips, outbox } = useAccount();
   const serverTrip = useStore(trips.state, (serverTrips) => serverTrips.get(tripId));
   const queue = useStore(outbox.queues, (queues) => queues.get(tripId));
-  return useMemo(() => getTripView(userId, serverTrip, queue), [userId, serverTrip, queue]);
+  return getTripView(userId, serverTrip, queue);
 }
 
 /** Fetches one trip, which may be too old for the device's copy to hold. */

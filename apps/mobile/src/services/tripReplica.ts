@@ -1,6 +1,6 @@
 /** The device's copy of the user's trips as the server last reported them. */
 import type { TripApi } from '@planeside/domain/api';
-import { ApiError } from '@planeside/domain/errors';
+import { hasErrorCode } from '@planeside/domain/errors';
 import type { Trip } from '@planeside/domain/trip';
 import { isTripUpcoming } from '@planeside/domain/tripRules';
 import type { RecordStore } from './recordStore';
@@ -23,7 +23,7 @@ export async function refreshTrip(replica: TripReplica, api: TripApi, tripId: st
   try {
     await mergeTrips(replica, [await api.fetchTrip(tripId)]);
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    if (!hasErrorCode(error, 'not_found')) throw error;
     await replica.update([tripId], () => undefined);
   }
 }

@@ -1,5 +1,5 @@
 /** Tokens that this device has given up, kept until the server confirms that they are revoked. */
-import { ApiError } from '@planeside/domain/errors';
+import { hasErrorCode } from '@planeside/domain/errors';
 import { create } from 'zustand';
 import type { Platform } from '../platform/platform';
 import {
@@ -36,7 +36,7 @@ export async function sendRevocation(platform: Platform, token: string): Promise
   try {
     await api.signOut();
   } catch (error) {
-    const isAlreadyRevoked = error instanceof ApiError && error.code === 'unauthorized';
+    const isAlreadyRevoked = hasErrorCode(error, 'unauthorized');
     if (!isAlreadyRevoked) throw error;
   }
   useRevocationStore.setState(({ tokens }) => ({ tokens: tokens.filter((other) => other !== token) }));

@@ -1,7 +1,7 @@
 /** A UTC date and a typed time, with the station's own time beneath. */
 import { MAX_ETA_DAYS_AHEAD } from '@planeside/domain/requestRules';
 import type { Station } from '@planeside/domain/station';
-import { DAY_MS, formatClock, formatDay, formatIsoDate, toWallClock } from '@planeside/domain/time';
+import { DAY_MS, formatDayClock, formatIsoDate, toWallClock } from '@planeside/domain/time';
 import { parseTypedTime } from '@planeside/domain/typedInput';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ function StationTimeNotice({ instant, station }: { instant: string; station: Sta
   const [stationDay, utcDay] = [formatIsoDate(wallClock), formatIsoDate(instant)];
   const otherDayKey = stationDay < utcDay ? 'dayBefore' : 'dayAfter';
   const text = t(`prearrival.stationTime.${stationDay === utcDay ? 'sameDay' : otherDayKey}`, {
-    time: `${formatDay(wallClock)}, ${formatClock(wallClock)}`,
+    time: formatDayClock(wallClock),
     city: station.city,
   });
   return <Notice tone="info" icon="schedule" text={text} />;

@@ -13,7 +13,6 @@ export const common = {
   copyValue: 'Copy {{value}}',
   increase: 'More: {{label}}',
   decrease: 'Fewer: {{label}}',
-  chooseDate: 'Choose a date',
   discardTitle: 'Discard your changes?',
   discardText: 'What you typed has not been saved.',
   discard: 'Discard',

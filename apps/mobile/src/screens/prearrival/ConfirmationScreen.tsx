@@ -1,6 +1,6 @@
 /** What became of a request that was just filed: sent, saved on the device, or refused. */
 import { formatFuel, joinParts } from '@planeside/domain/requestText';
-import { formatClock, formatDay, formatDayZulu, toWallClock } from '@planeside/domain/time';
+import { formatDayClock, formatDayZulu, toWallClock } from '@planeside/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -91,12 +91,7 @@ function Confirmation({ view, station }: LoadedTrip) {
           <Divider />
           <FactRow label={t('trips.reference')} value={trip.reference} isCode />
           <FactRow label={t('trips.eta')} value={formatDayZulu(trip.etaUtc)} />
-          {wallClock && (
-            <FactRow
-              label={t('trips.stationTime')}
-              value={`${formatDay(wallClock)}, ${formatClock(wallClock)}`}
-            />
-          )}
+          {wallClock && <FactRow label={t('trips.stationTime')} value={formatDayClock(wallClock)} />}
           <FactRow label={t('prearrival.aircraft')} value={joinParts(trip.tailNumber, trip.aircraftType)} />
           <FactRow label={t('prearrival.fuel')} value={formatFuel(trip)} />
         </Card>

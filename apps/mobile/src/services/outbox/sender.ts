@@ -1,6 +1,6 @@
 /** Sends one operation. Every request is idempotent, so repeating it after a crash or a timeout is safe. */
 import type { PlanesideApi } from '@planeside/domain/api';
-import { ApiError } from '@planeside/domain/errors';
+import { ApiError, hasErrorCode } from '@planeside/domain/errors';
 import { applyChanges, toRequestChanges } from '@planeside/domain/requestChanges';
 import type { Trip } from '@planeside/domain/trip';
 import { i18n } from '../../locales/i18n';
@@ -27,10 +27,6 @@ export interface SenderContext {
 
 /** How long a request that timed out on the device could still be on its way to the server. */
 export const LATE_ARRIVAL_WINDOW_MS = 5 * 60_000;
-
-function hasErrorCode(error: unknown, ...codes: ApiError['code'][]): boolean {
-  return error instanceof ApiError && codes.includes(error.code);
-}
 
 async function storeTrip({ trips }: SenderContext, response: Promise<Trip>): Promise<Trip> {
   const trip = await response;
